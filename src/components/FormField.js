@@ -1,0 +1,17 @@
+import { useController } from 'react-hook-form';
+import { TextField } from './TextField';
+
+/** A TextField bound to the react-hook-form field called name. */
+export function FormField({ control, name, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../context/ThemeContext';
+import { MOTION_DURATION_MS } from '../theme/metrics';
+
+/**
+ * The modal layer under BottomSheet and ConfirmDialog. The scrim and Android's back button call onClose.
+ * iOS presents one modal at a time, so open the next one from onHidden.
+ */
+export function Overlay({ isVisible, onClose, onShown, onHidden, label, position, children }) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const isSliding = position === 'bottom' && !isMotionReduced;
+
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalShow={onShown}
+      onModalHide={onHidden}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={MOTION_DURATION_MS}
+      animationOutTiming={MOTION_DURATION_MS}
+      backdropTransitionInTiming={MOTION_DURATION_MS}
+      backdropTransitionOutTiming={1}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, styles[position]]}
+      >
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  layer: { flex: 1 },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+});

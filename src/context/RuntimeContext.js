@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+export const RuntimeContext = createContext(null);
+
+export function useRuntime() {
+  return useContext(RuntimeContext);
+}
+
+/** @returns {import('../adapters').Adapters} */
+export function useAdapters() {
+  return useRuntime().adapters;
+}

@@ -1,0 +1,25 @@
+export const typography = {
+  screenTitle: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },
+  sheetTitle: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.4 },
+  section: { fontSize: 17, lineHeight: 22, fontWeight: '800', letterSpacing: -0.2 },
+  button: { fontSize: 16, lineHeight: 21, fontWeight: '700' },
+  row: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
+  detail: { fontSize: 13, lineHeight: 18 },
+  detailStrong: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+  label: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '800',
+    letterSpacing: 0.9,
+    textTransform: 'uppercase',
+  },
+  timer: {
+    fontSize: 56,
+    lineHeight: 66,
+    fontWeight: '800',
+    letterSpacing: -1,
+    fontVariant: ['tabular-nums'],
+  },
+};
