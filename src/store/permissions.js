@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const permissionsSlice = createSlice({
+  name: 'permissions',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const researchSlice = createSlice({
+  name: 'research',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const usageSlice = createSlice({
+  name: 'usage',
+  initialState: {},
+  reducers: {},
+});
