@@ -12,7 +12,6 @@ import { stateRestored, userDataCleared } from './rootActions';
 import { sessionSlice } from './session';
 import { storageSlice } from './storage';
 import { syncSlice } from './syncState';
-import { toastSlice } from './toast';
 import { usageSlice } from './usage';
 
 const reduceSlices = combineSlices(
@@ -27,7 +26,6 @@ const reduceSlices = combineSlices(
   sessionSlice,
   storageSlice,
   syncSlice,
-  toastSlice,
   usageSlice,
   { records: reduceRecords },
 );

@@ -1,7 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const toastSlice = createSlice({
-  name: 'toast',
-  initialState: {},
-  reducers: {},
-});
