@@ -1,1 +1,33 @@
-fn main() {}
+//! Starts the server with the configuration in the process environment.
+
+use std::io::IsTerminal;
+
+use tokio::signal::unix::{SignalKind, signal};
+use tracing_subscriber::EnvFilter;
+use voice_do_server::{app::Application, config::Environment};
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    let environment: Environment = std::env::vars().collect();
+    tracing_subscriber::fmt()
+        .with_env_filter(EnvFilter::try_new(
+            environment
+                .get("RUST_LOG")
+                .unwrap_or("warn,voice_do_server=info"),
+        )?)
+        .with_ansi(std::io::stdout().is_terminal())
+        .init();
+
+    let application = Application::build(&environment).await?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    tracing::info!("listening on http://{}", application.address);
+    application
+        .run_until(async {
+            tokio::select! {
+                _ = interrupt.recv() => {}
+                _ = terminate.recv() => {}
+            }
+        })
+        .await
+}

@@ -1,0 +1,126 @@
+//! The shared state, and the server's start and graceful shutdown.
+
+use std::{
+    net::{SocketAddr, TcpListener},
+    sync::Arc,
+};
+
+use actix_web::{App, HttpRequest, HttpServer, dev::Server, middleware::Compress, web::Data};
+use anyhow::Context;
+use ipnet::IpNet;
+use sqlx::{PgPool, postgres::PgPoolOptions};
+use tokio::task::JoinSet;
+use utoipa_actix_web::AppExt;
+
+use crate::{
+    accounts::{PasswordHasher, SessionKeys},
+    ai, billing, captures,
+    config::{Config, Environment},
+    events::EventBus,
+    identity, mail, research, routes,
+};
+
+pub struct AppState {
+    pub pool: PgPool,
+    /// The base of the links that the server hands out, with no trailing slash.
+    pub public_url: String,
+    pub trusted_proxies: Vec<IpNet>,
+    pub session_keys: SessionKeys,
+    pub password_hasher: PasswordHasher,
+    pub events: EventBus,
+    pub ai: Arc<dyn ai::AiBackend>,
+    pub capture_queue: captures::CaptureQueue,
+    pub search: research::SearchClient,
+    pub billing: billing::Stores,
+    pub identity: identity::IdentityProviders,
+    pub mailer: mail::Mailer,
+}
+
+impl AppState {
+    pub fn from_request(request: &HttpRequest) -> &Data<Self> {
+        request
+            .app_data()
+            .expect("Application::build registers AppState")
+    }
+}
+
+pub struct Application {
+    pub address: SocketAddr,
+    pub state: Data<AppState>,
+    server: Server,
+}
+
+impl Application {
+    /// Validates the configuration, applies pending migrations and binds the listener.
+    pub async fn build(environment: &Environment) -> anyhow::Result<Self> {
+        let config = Config::from_environment(environment)?;
+        let pool = connect_database(&config).await?;
+        let listener = TcpListener::bind(&config.bind_address)
+            .with_context(|| format!("cannot listen on BIND_ADDRESS ({})", config.bind_address))?;
+        let address = listener.local_addr()?;
+
+        let state = Data::new(AppState {
+            pool,
+            public_url: match config.public_url {
+                Some(url) => url.as_str().trim_end_matches('/').to_owned(),
+                None => format!("http://{address}"),
+            },
+            trusted_proxies: config.trusted_proxies,
+            session_keys: SessionKeys::new(&config.session_secret)?,
+            password_hasher: PasswordHasher::default(),
+            events: EventBus::default(),
+            ai: ai::create_backend(environment)?,
+            capture_queue: captures::CaptureQueue::default(),
+            search: research::SearchClient::from_environment(environment)?,
+            billing: billing::Stores::from_environment(environment)?,
+            identity: identity::IdentityProviders::from_environment(environment)?,
+            mailer: mail::Mailer::from_environment(environment)?,
+        });
+        let server = create_server(state.clone(), listener)?;
+        Ok(Self {
+            address,
+            state,
+            server,
+        })
+    }
+
+    /// Serves until `shutdown` completes, then finishes the requests in progress.
+    pub async fn run_until(self, shutdown: impl Future<Output = ()>) -> anyhow::Result<()> {
+        let mut background_tasks = JoinSet::new();
+        background_tasks.spawn(captures::run_worker(self.state.clone()));
+
+        let server_handle = self.server.handle();
+        let mut server = tokio::spawn(self.server);
+        tokio::select! {
+            result = &mut server => return Ok(result??),
+            () = shutdown => {}
+        }
+        server_handle.stop(true).await;
+        Ok(server.await??)
+    }
+}
+
+async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
+    let pool = PgPoolOptions::new()
+        .max_connections(config.database_pool_size)
+        .connect(&config.database_url)
+        .await
+        .context("cannot connect to DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&pool)
+        .await
+        .context("cannot apply the migrations")?;
+    Ok(pool)
+}
+
+fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    let server = HttpServer::new(move || {
+        App::new()
+            .into_utoipa_app()
+            .app_data(state.clone())
+            .configure(routes::register_routes)
+            .into_app()
+            .wrap(Compress::default())
+    });
+    Ok(server.disable_signals().listen(listener)?.run())
+}

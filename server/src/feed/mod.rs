@@ -1,0 +1,3 @@
+//! The calendar feed.
+
+pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}

@@ -1,0 +1,14 @@
+//! Day plans.
+
+pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+
+pub async fn purge_plans(_state: &crate::app::AppState) -> anyhow::Result<()> {
+    Ok(())
+}
+
+pub async fn export_user_data(
+    _state: &crate::app::AppState,
+    _user_id: uuid::Uuid,
+) -> crate::error::ApiResult<serde_json::Value> {
+    Ok(serde_json::json!([]))
+}

@@ -1,0 +1,5 @@
+//! Tasks.
+
+mod record;
+
+pub use record::{Notes, Priority, Reminder, Task, TaskStatus, Title};

@@ -1,0 +1,1 @@
+//! The HTTP client and request signing for Apple and Google APIs.

@@ -1,0 +1,13 @@
+//! Integration tests. Each starts the real server with its own PostgreSQL database.
+
+mod billing;
+mod captures;
+mod feed;
+mod identity;
+mod key_pairs;
+mod openapi;
+mod password_reset;
+mod plans;
+mod research;
+mod support;
+mod usage;

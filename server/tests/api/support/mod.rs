@@ -1,0 +1,148 @@
+//! The test server, its database and an HTTP client.
+
+mod client;
+mod database;
+
+use std::{sync::Arc, time::Duration};
+
+use actix_web::web::Data;
+pub use client::{TestClient, TestResponse, TestUser};
+use database::TestDatabase;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use tokio::{sync::oneshot, task::JoinHandle};
+use uuid::Uuid;
+use voice_do_server::{
+    app::{AppState, Application},
+    config::Environment,
+};
+
+pub const PASSWORD: &str = "correct horse battery";
+pub const TIMEZONE: &str = "America/New_York";
+const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+
+pub struct TestApp {
+    /// A client with no token.
+    pub client: TestClient,
+    pub state: Data<AppState>,
+    pub pool: PgPool,
+    environment: Environment,
+    shutdown_sender: oneshot::Sender<()>,
+    server_task: JoinHandle<anyhow::Result<()>>,
+    database: Arc<TestDatabase>,
+}
+
+impl TestApp {
+    pub async fn spawn() -> Self {
+        Self::spawn_with(&[]).await
+    }
+
+    /// Starts a server with `variables` added to the required ones.
+    pub async fn spawn_with(variables: &[(&str, &str)]) -> Self {
+        let database = TestDatabase::create().await;
+        let default_variables = [
+            ("DATABASE_URL", database.url.as_str()),
+            ("DATABASE_POOL_SIZE", "5"),
+            ("SESSION_SECRET", "a-test-secret-of-at-least-32-bytes"),
+            ("BIND_ADDRESS", "127.0.0.1:0"),
+        ];
+        let environment = default_variables.iter().chain(variables).copied().collect();
+        Self::start(environment, Arc::new(database)).await
+    }
+
+    /// Starts another server with the same configuration and database.
+    pub async fn spawn_replica(&self) -> Self {
+        Self::start(self.environment.clone(), Arc::clone(&self.database)).await
+    }
+
+    async fn start(environment: Environment, database: Arc<TestDatabase>) -> Self {
+        let application = Application::build(&environment).await.unwrap();
+        let (shutdown_sender, shutdown_receiver) = oneshot::channel();
+        Self {
+            client: TestClient::new(format!("http://{}", application.address)),
+            state: application.state.clone(),
+            pool: application.state.pool.clone(),
+            environment,
+            shutdown_sender,
+            // A dropped sender stops the server too.
+            server_task: tokio::spawn(
+                application.run_until(async { shutdown_receiver.await.unwrap_or_default() }),
+            ),
+            database,
+        }
+    }
+
+    /// Shuts the server down as a signal would.
+    pub async fn shut_down(self) {
+        self.shutdown_sender.send(()).unwrap();
+        self.server_task.await.unwrap().unwrap();
+    }
+
+    /// Creates a free account in `TIMEZONE`, without AI consent.
+    pub async fn sign_up(&self) -> TestUser {
+        let email = format!("{}@example.com", Uuid::new_v4());
+        let response = self
+            .client
+            .post("/auth/signup", &build_credentials(&email, PASSWORD))
+            .await;
+        TestUser::from_sign_in(&self.client, &response.expect_status(200))
+    }
+
+    pub async fn sign_up_with_consent(&self) -> TestUser {
+        let user = self.sign_up().await;
+        sqlx::query("UPDATE users SET ai_consent_at = now() WHERE id = $1")
+            .bind(user.id)
+            .execute(&self.pool)
+            .await
+            .unwrap();
+        user
+    }
+
+    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
+        self.client
+            .post("/auth/login", &build_credentials(email, password))
+            .await
+    }
+}
+
+pub fn build_credentials(email: &str, password: &str) -> Value {
+    json!({ "email": email, "password": password, "timezone": TIMEZONE })
+}
+
+/// Returns an open task with the fields of `overrides`.
+pub fn build_task(overrides: Value) -> Value {
+    let defaults =
+        json!({ "title": "Buy milk", "priority": "none", "reminder": "none", "status": "open" });
+    build_record(defaults, overrides)
+}
+
+/// Returns a synced record with a new id and the fields of `defaults`, then of `overrides`.
+pub fn build_record(defaults: Value, overrides: Value) -> Value {
+    let mut record = json!({
+        "id": nanoid::nanoid!(),
+        "createdAt": "2025-01-01T00:00:00.000Z",
+        "updatedAt": "2025-01-01T00:00:00.000Z",
+        "deleted": false,
+    });
+    for fields in [defaults, overrides] {
+        for (name, value) in fields.as_object().unwrap() {
+            record[name] = value.clone();
+        }
+    }
+    record
+}
+
+/// Calls `probe` until it returns a value.
+pub async fn wait_until<T>(mut probe: impl AsyncFnMut() -> Option<T>) -> T {
+    let polling = async {
+        loop {
+            if let Some(value) = probe().await {
+                return value;
+            }
+            tokio::time::sleep(Duration::from_millis(20)).await;
+        }
+    };
+    tokio::time::timeout(WAIT_TIMEOUT, polling)
+        .await
+        .expect("the condition was not met before WAIT_TIMEOUT")
+}
