@@ -5,7 +5,6 @@ export function createAccountApi(sendRequest) {
   return {
     getAccount: () => sendRequest({ url: '/account' }),
     updateAccount: data => sendRequest({ method: 'PATCH', url: '/account', data }),
-    deleteAccount: () => sendRequest({ method: 'DELETE', url: '/account' }),
     exportAccount: () => sendRequest({ url: '/account/export', timeout: EXPORT_TIMEOUT_MS }),
     getUsage: () => sendRequest({ url: '/usage' }),
     getFeedLink: () => sendRequest({ url: '/feed' }),

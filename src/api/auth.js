@@ -1,6 +1,10 @@
 import { buildAuthHeaders } from './sessionClient';
 
-/** @param {import('./httpClient').Request} sendRequest Sends no session token. */
+/**
+ * The calls that start or end a session. They outlive it, so they take its token as a parameter.
+ *
+ * @param {import('./httpClient').Request} sendRequest
+ */
 export function createAuthApi(sendRequest) {
   const startSession = (url, data) => sendRequest({ method: 'POST', url, data });
 
@@ -10,6 +14,8 @@ export function createAuthApi(sendRequest) {
     signInWithPlatform: data => startSession('/auth/platform', data),
     revokeToken: token =>
       sendRequest({ method: 'POST', url: '/auth/logout', headers: buildAuthHeaders(token) }),
+    deleteAccount: token =>
+      sendRequest({ method: 'DELETE', url: '/account', headers: buildAuthHeaders(token) }),
     requestPasswordReset: data => sendRequest({ method: 'POST', url: '/auth/reset/request', data }),
     confirmPasswordReset: data => sendRequest({ method: 'POST', url: '/auth/reset/confirm', data }),
   };

@@ -89,8 +89,11 @@ export const signOut =
 export const deleteAccount =
   () =>
   async (dispatch, getState, { api }) => {
-    await api.deleteAccount();
-    await dispatch(clearDevice());
+    const { id: userId } = selectUser(getState());
+    await api.deleteAccount(api.getToken());
+    if (selectUser(getState())?.id === userId) {
+      await dispatch(clearDevice());
+    }
   };
 
 /** @param {{ aiConsent?: boolean, workStart?: string, workEnd?: string, timezone?: string }} changes */
