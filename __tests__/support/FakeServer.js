@@ -4,9 +4,11 @@ import { FakeAccount } from './FakeAccount';
 import { FakeSocket } from './FakeSocket';
 import { HttpError } from './HttpError';
 
-function rejectOnAbort(signal) {
+function rejectOnAbort(promise, signal) {
   return new Promise((resolve, reject) => {
-    signal?.addEventListener('abort', () => reject(new AxiosError('canceled', 'ERR_CANCELED')));
+    const handleAbort = () => reject(new AxiosError('canceled', 'ERR_CANCELED'));
+    signal?.addEventListener('abort', handleAbort);
+    promise.then(resolve, reject).finally(() => signal?.removeEventListener('abort', handleAbort));
   });
 }
 
@@ -15,7 +17,7 @@ export class FakeServer {
   accounts = [];
   isReachable = true;
   transport = {
-    httpAdapter: config => Promise.race([this.#respond(config), rejectOnAbort(config.signal)]),
+    httpAdapter: config => rejectOnAbort(this.#respond(config), config.signal),
     createSocket: () => new FakeSocket(this),
   };
   #clock;

@@ -38,17 +38,25 @@ function startSessionSync(store, { backgroundTask, lifecycle, networkStatus }) {
     job.restart();
   }
 
-  /** A failure is already in the state, and the edits stay queued for the next launch. */
+  /** A failure is already in the state, and the edits stay queued for the next foreground. */
   function pushBeforeSuspension() {
     if (selectUnsentCount(store.getState()) > 0) {
       backgroundTask.run(() => Promise.allSettled([store.dispatch(syncNow([]))]));
     }
   }
 
+  function pushEdits() {
+    if (lifecycle.isForeground()) {
+      job.requestRun();
+    } else {
+      pushBeforeSuspension();
+    }
+  }
+
   restartSync();
   return combineStops([
     job.stop,
-    subscribeToAction(store, recordsEdited, job.requestRun),
+    subscribeToAction(store, recordsEdited, pushEdits),
     subscribeToAction(store, socketConnected, restartSync),
     // This pull detects an unreachable server, and polls on networks that block WebSockets.
     subscribeToAction(store, socketClosed, () => requestPull(COLLECTIONS)),
