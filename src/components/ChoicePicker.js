@@ -8,17 +8,17 @@ import { Touchable } from './Touchable';
 
 /**
  * Makes children open the platform's picker: a wheel in a sheet on iOS, a menu on Android.
- * @param {{ label: string, options: { value: string, label: string }[], value: string }} props
+ * @param {{ label: string, labelsByValue: Record<string, string>, value: string }} props
  */
 export function ChoicePicker(props) {
   return Platform.OS === 'ios' ? <WheelPicker {...props} /> : <MenuPicker {...props} />;
 }
 
-function renderItems(options) {
-  return options.map(option => <Picker.Item key={option.value} {...option} />);
+function renderItems(labelsByValue) {
+  return Object.entries(labelsByValue).map(([value, label]) => <Picker.Item key={value} value={value} label={label} />);
 }
 
-function MenuPicker({ label, options, value, onChange, children }) {
+function MenuPicker({ label, labelsByValue, value, onChange, children }) {
   return (
     <View>
       <View aria-hidden>{children}</View>
@@ -29,17 +29,16 @@ function MenuPicker({ label, options, value, onChange, children }) {
         onValueChange={selectedValue => onChange(selectedValue)}
         style={styles.menuTarget}
       >
-        {renderItems(options)}
+        {renderItems(labelsByValue)}
       </Picker>
     </View>
   );
 }
 
-function WheelPicker({ label, options, value, onChange, children }) {
+function WheelPicker({ label, labelsByValue, value, onChange, children }) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const [draftValue, setDraftValue] = useState(value);
-  const valueLabel = options.find(option => option.value === value).label;
 
   function openSheet() {
     setDraftValue(value);
@@ -55,7 +54,7 @@ function WheelPicker({ label, options, value, onChange, children }) {
 
   return (
     <>
-      <Touchable aria-label={`${label}, ${valueLabel}`} onPress={openSheet}>
+      <Touchable aria-label={`${label}, ${labelsByValue[value]}`} onPress={openSheet}>
         {children}
       </Touchable>
       <BottomSheet
@@ -70,7 +69,7 @@ function WheelPicker({ label, options, value, onChange, children }) {
           onValueChange={selectedValue => setDraftValue(selectedValue)}
           itemStyle={{ color: colors.text }}
         >
-          {renderItems(options)}
+          {renderItems(labelsByValue)}
         </Picker>
       </BottomSheet>
     </>

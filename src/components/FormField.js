@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { TextField } from './TextField';
 
 /** A TextField bound to the react-hook-form field called name. */
-export function FormField({ control, name, ...props }) {
-  const { field, fieldState } = useController({ control, name });
+export function FormField({ control, name, rules, ...props }) {
+  const { field, fieldState } = useController({ control, name, rules });
   return (
     <TextField
       ref={field.ref}

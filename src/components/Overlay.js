@@ -7,8 +7,9 @@ import { MOTION_DURATION_MS } from '../theme/metrics';
 /**
  * The modal layer under BottomSheet and ConfirmDialog. The scrim and Android's back button call onClose.
  * iOS presents one modal at a time, so open the next one from onHidden.
+ * With isInline it covers its parent view instead of opening a window, so a touch in progress continues.
  */
-export function Overlay({ isVisible, onClose, onShown, onHidden, label, position, children }) {
+export function Overlay({ isVisible, onClose, onShown, onHidden, label, position, isInline = false, children }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
@@ -17,6 +18,7 @@ export function Overlay({ isVisible, onClose, onShown, onHidden, label, position
     <Modal
       aria-label={label}
       isVisible={isVisible}
+      coverScreen={!isInline}
       onBackButtonPress={onClose}
       onModalShow={onShown}
       onModalHide={onHidden}
@@ -34,6 +36,7 @@ export function Overlay({ isVisible, onClose, onShown, onHidden, label, position
     >
       <KeyboardAvoidingView
         behavior="padding"
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[styles.layer, styles[position]]}
       >

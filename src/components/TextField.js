@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 
 /** A boxed text input with its error below it. label is the accessible name and the default placeholder. */
-export function TextField({ label, icon, accessory, errorMessage, onBlur, style, ...inputProps }) {
+export function TextField({ label, icon, accessory, errorMessage, onBlur, style, inputStyle, ...inputProps }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -25,7 +25,7 @@ export function TextField({ label, icon, accessory, errorMessage, onBlur, style,
           placeholder={label}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
         />
         {accessory}
@@ -55,5 +55,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, minWidth: 0, minHeight: 50, fontSize: 16 },
-  multilineInput: { minHeight: 132, maxHeight: 220, paddingVertical: 12, paddingRight: 10 },
+  multilineInput: { maxHeight: 220, paddingVertical: 14, paddingRight: 10 },
 }));

@@ -1,5 +1,5 @@
 import { useAdapters } from '../context/RuntimeContext';
-import { createFormatters } from '../utils/formatters';
+import { createFormatters } from '../domain/formatters';
 
 // Intl formats are slow to construct, so all components share one set.
 const formattersBySettings = new Map();

@@ -1,4 +1,4 @@
-import { MINUTE_MS, countDaysBetween, toMinuteOfDay, toUtcMidnight } from '../domain/dates';
+import { MINUTE_MS, countDaysBetween, toMinuteOfDay, toUtcMidnight } from './dates';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { LayoutAnimation, RefreshControl, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useTheme } from '../../context/ThemeContext';
+import { groupTasks } from '../../domain/taskOrder';
+import { searchTasks } from '../../domain/taskSearch';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { syncNow } from '../../store/sync';
+import { GUTTER, MOTION_DURATION_MS } from '../../theme/metrics';
+import { CAPTURE_BUTTONS_HEIGHT } from '../Capture/CaptureButtons';
+import { listTaskItems } from './listTaskItems';
+import { TaskListMessage } from './TaskListMessage';
+import { TaskRow } from './TaskRow';
+import { useListedTasks } from './useListedTasks';
+
+/** The list holds this many items until the user scrolls, so its cost does not grow with the account. */
+const INITIAL_ITEM_LIMIT = 100;
+const ROW_MOVE_ANIMATION = LayoutAnimation.create(MOTION_DURATION_MS, 'easeInEaseOut', 'opacity');
+
+/** @param {{ today: string, query: string | null }} props query is null outside a search. */
+export function TaskList({ today, query }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const list = useRef(null);
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  // The header's sync status reports a failed refresh.
+  const refresh = useAsyncAction(() => dispatch(syncNow()));
+  const isSearching = Boolean(query?.trim());
+
+  const animateRowMove = useCallback(() => {
+    if (!isMotionReduced) {
+      list.current.prepareForLayoutAnimationRender();
+      LayoutAnimation.configureNext(ROW_MOVE_ANIMATION);
+    }
+  }, [isMotionReduced]);
+  const openTask = useCallback(taskId => navigation.navigate('Task', { taskId }), [navigation]);
+  const { tasks, pinTask } = useListedTasks(animateRowMove);
+
+  const groups = useMemo(
+    () => groupTasks(query === null ? tasks : searchTasks(tasks, query), today),
+    [tasks, query, today],
+  );
+  const items = useMemo(
+    () => listTaskItems(groups, { isDoneExpanded: isDoneExpanded || isSearching, itemLimit }),
+    [groups, isDoneExpanded, isSearching, itemLimit],
+  );
+
+  function renderItem({ item }) {
+    if (item.type === 'task') {
+      return (
+        <TaskRow
+          taskId={item.key}
+          today={today}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          onOpen={openTask}
+          onToggle={pinTask}
+        />
+      );
+    }
+    return (
+      <SectionHeader title={item.title} count={item.count}>
+        {item.group === 'today' && !isSearching && (
+          <Button
+            label="Plan my day"
+            variant="link"
+            isCompact
+            onPress={() => navigation.navigate('Plan', { date: today })}
+          />
+        )}
+        {item.group === 'done' && !isSearching && (
+          <Button
+            label={isDoneExpanded ? 'Hide' : 'Show'}
+            aria-label={isDoneExpanded ? 'Hide done tasks' : 'Show done tasks'}
+            variant="link"
+            isCompact
+            onPress={() => setIsDoneExpanded(!isDoneExpanded)}
+          />
+        )}
+      </SectionHeader>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      ListHeaderComponent={<TaskListMessage groups={groups} isSearching={isSearching} />}
+      onEndReached={() => setItemLimit(Math.max(itemLimit, items.length * 2))}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.run}
+          tintColor={colors.textMuted}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: CAPTURE_BUTTONS_HEIGHT + GUTTER },
+});

@@ -1,0 +1,41 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { updateSortedTasks } from '../../domain/taskOrder';
+import { selectSortedTasks, selectTask } from '../../store/tasks';
+
+const CHECK_DISPLAY_MS = 550;
+
+/**
+ * Returns the sorted tasks, and pinTask, which keeps a task that is about to be checked or
+ * unchecked at its current index until its check has been seen. onUnpin runs before it moves.
+ */
+export function useListedTasks(onUnpin) {
+  const store = useStore();
+  const sortedTasks = useSelector(selectSortedTasks);
+  const [pinnedTasks, setPinnedTasks] = useState([]);
+
+  useEffect(() => {
+    if (pinnedTasks.length === 0) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      onUnpin();
+      setPinnedTasks([]);
+    }, CHECK_DISPLAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [pinnedTasks, onUnpin]);
+
+  const pinTask = useCallback(task => {
+    setPinnedTasks(tasks => (tasks.some(({ id }) => id === task.id) ? tasks : [...tasks, task]));
+  }, []);
+
+  const tasks = useMemo(() => {
+    const getStoredTask = ({ id }) => selectTask(store.getState(), id);
+    const undeletedTasks = pinnedTasks.filter(getStoredTask);
+    return undeletedTasks.length === 0
+      ? sortedTasks
+      : updateSortedTasks(sortedTasks, undeletedTasks.map(getStoredTask), undeletedTasks);
+  }, [sortedTasks, pinnedTasks, store]);
+
+  return { tasks, pinTask };
+}
