@@ -15,7 +15,9 @@ export function ChoicePicker(props) {
 }
 
 function renderItems(labelsByValue) {
-  return Object.entries(labelsByValue).map(([value, label]) => <Picker.Item key={value} value={value} label={label} />);
+  return Object.entries(labelsByValue).map(([value, label]) => (
+    <Picker.Item key={value} value={value} label={label} />
+  ));
 }
 
 function MenuPicker({ label, labelsByValue, value, onChange, children }) {

@@ -17,6 +17,7 @@ export function ConfirmDialog({
   errorMessage,
   onConfirm,
   onCancel,
+  onClose = onCancel,
   onHidden,
 }) {
   const styles = useStyles();
@@ -25,7 +26,7 @@ export function ConfirmDialog({
       label={title}
       position="center"
       isVisible={isVisible}
-      onClose={onCancel}
+      onClose={onClose}
       onHidden={onHidden}
     >
       <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>

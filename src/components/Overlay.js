@@ -9,7 +9,16 @@ import { MOTION_DURATION_MS } from '../theme/metrics';
  * iOS presents one modal at a time, so open the next one from onHidden.
  * With isInline it covers its parent view instead of opening a window, so a touch in progress continues.
  */
-export function Overlay({ isVisible, onClose, onShown, onHidden, label, position, isInline = false, children }) {
+export function Overlay({
+  isVisible,
+  onClose,
+  onShown,
+  onHidden,
+  label,
+  position,
+  isInline = false,
+  children,
+}) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;

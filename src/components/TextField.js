@@ -7,7 +7,16 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 
 /** A boxed text input with its error below it. label is the accessible name and the default placeholder. */
-export function TextField({ label, icon, accessory, errorMessage, onBlur, style, inputStyle, ...inputProps }) {
+export function TextField({
+  label,
+  icon,
+  accessory,
+  errorMessage,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 

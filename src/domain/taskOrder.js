@@ -3,9 +3,6 @@ const PRIORITY_RANKS = { high: 0, medium: 1, low: 2, none: 3 };
 /** Sorts after every date and time. */
 const UNSET_VALUE = '~';
 
-/** Above this many changed tasks, one full sort is faster than an insertion for each. */
-const MAX_INSERTION_COUNT = 200;
-
 function compareText(left, right) {
   return left < right ? -1 : Number(left > right);
 }
@@ -24,7 +21,7 @@ function compareDoneTasks(left, right) {
 }
 
 /** Open tasks by date, time, priority and age, then done tasks, newest first. No two tasks tie. */
-function compareTasks(left, right) {
+export function compareTasks(left, right) {
   if (left.status !== right.status) {
     return left.status === 'open' ? -1 : 1;
   }
@@ -52,18 +49,11 @@ function findSortedIndex(sortedTasks, task) {
   return findPrefixLength(sortedTasks, other => compareTasks(other, task) < 0);
 }
 
-/** Returns sortedTasks without removedTasks, which it must contain, and with addedTasks, in order. */
-export function updateSortedTasks(sortedTasks, removedTasks, addedTasks) {
-  if (removedTasks.length + addedTasks.length > MAX_INSERTION_COUNT) {
-    const removedSet = new Set(removedTasks);
-    return sortedTasks
-      .filter(task => !removedSet.has(task))
-      .concat(addedTasks)
-      .sort(compareTasks);
-  }
+/** Returns sortedTasks, which must contain task, with replacement at its own sorted index instead. */
+export function replaceSortedTask(sortedTasks, task, replacement) {
   const tasks = sortedTasks.slice();
-  removedTasks.forEach(task => tasks.splice(findSortedIndex(tasks, task), 1));
-  addedTasks.forEach(task => tasks.splice(findSortedIndex(tasks, task), 0, task));
+  tasks.splice(findSortedIndex(tasks, task), 1);
+  tasks.splice(findSortedIndex(tasks, replacement), 0, replacement);
   return tasks;
 }
 

@@ -1,7 +1,17 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Letters and punctuation that Unicode decomposition does not reduce to ASCII. */
-const REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
+const REPLACEMENTS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
 const searchTextsByTask = new WeakMap();

@@ -38,7 +38,11 @@ export function EstimateSheet({ isVisible, durationMin, onChange, onClose }) {
         <>
           <Button label="Done" onPress={submitForm} />
           {durationMin !== null && (
-            <Button label="Remove estimate" variant="mutedLink" onPress={() => applyEstimate(null)} />
+            <Button
+              label="Remove estimate"
+              variant="mutedLink"
+              onPress={() => applyEstimate(null)}
+            />
           )}
         </>
       }

@@ -63,7 +63,10 @@ export function NewTaskScreen({ navigation }) {
         maxLength={MAX_NOTES_LENGTH}
       />
       <TaskFields task={task} onChange={changeFields} />
-      <DiscardChangesDialog hasChanges={isDirty && !isSubmitSuccessful} title="Discard this task?" />
+      <DiscardChangesDialog
+        hasChanges={isDirty && !isSubmitSuccessful}
+        title="Discard this task?"
+      />
     </Screen>
   );
 }

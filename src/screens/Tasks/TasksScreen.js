@@ -7,6 +7,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CAPTURE_BUTTONS_HEIGHT, CaptureButtons } from '../Capture/CaptureButtons';
+import { CaptureLinkHandler } from '../Capture/CaptureLinkHandler';
 import { CaptureStrip } from '../Capture/CaptureStrip';
 import { SearchHeader } from './SearchHeader';
 import { TaskList } from './TaskList';
@@ -39,6 +40,7 @@ export function TasksScreen({ navigation }) {
     >
       <TaskList today={today} query={deferredQuery} />
       {!isSearchOpen && <CaptureButtons />}
+      <CaptureLinkHandler />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { updateSortedTasks } from '../../domain/taskOrder';
+import { replaceSortedTask } from '../../domain/taskOrder';
 import { selectSortedTasks, selectTask } from '../../store/tasks';
 
 const CHECK_DISPLAY_MS = 550;
@@ -29,13 +29,14 @@ export function useListedTasks(onUnpin) {
     setPinnedTasks(tasks => (tasks.some(({ id }) => id === task.id) ? tasks : [...tasks, task]));
   }, []);
 
-  const tasks = useMemo(() => {
-    const getStoredTask = ({ id }) => selectTask(store.getState(), id);
-    const undeletedTasks = pinnedTasks.filter(getStoredTask);
-    return undeletedTasks.length === 0
-      ? sortedTasks
-      : updateSortedTasks(sortedTasks, undeletedTasks.map(getStoredTask), undeletedTasks);
-  }, [sortedTasks, pinnedTasks, store]);
+  const tasks = useMemo(
+    () =>
+      pinnedTasks.reduce((listedTasks, pinnedTask) => {
+        const storedTask = selectTask(store.getState(), pinnedTask.id);
+        return storedTask ? replaceSortedTask(listedTasks, storedTask, pinnedTask) : listedTasks;
+      }, sortedTasks),
+    [sortedTasks, pinnedTasks, store],
+  );
 
   return { tasks, pinTask };
 }

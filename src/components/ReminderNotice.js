@@ -1,0 +1,3 @@
+export function ReminderNotice() {
+  return null;
+}

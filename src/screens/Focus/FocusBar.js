@@ -1,0 +1,3 @@
+export function FocusBar() {
+  return null;
+}

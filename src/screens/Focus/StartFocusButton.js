@@ -1,0 +1,3 @@
+export function StartFocusButton() {
+  return null;
+}

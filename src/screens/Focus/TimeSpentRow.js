@@ -1,0 +1,3 @@
+export function TimeSpentRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HabitScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaywallSheet() {
+  return null;
+}

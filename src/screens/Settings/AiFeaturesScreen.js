@@ -1,0 +1,3 @@
+export function AiFeaturesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UsageCard() {
+  return null;
+}
