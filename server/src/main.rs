@@ -4,7 +4,7 @@ use std::io::IsTerminal;
 
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
-use voice_do_server::{app::Application, config::Environment};
+use voice_do_server::{app::Application, config::Environment, jobs};
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
@@ -19,6 +19,7 @@ async fn main() -> anyhow::Result<()> {
         .init();
 
     let application = Application::build(&environment).await?;
+    let mut scheduler = jobs::start_scheduler(&application.state).await?;
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     tracing::info!("listening on http://{}", application.address);
@@ -29,5 +30,8 @@ async fn main() -> anyhow::Result<()> {
                 _ = terminate.recv() => {}
             }
         })
-        .await
+        .await?;
+    scheduler.shutdown().await?;
+    tracing::info!("stopped");
+    Ok(())
 }

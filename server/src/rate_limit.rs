@@ -108,6 +108,33 @@ impl RateLimit {
     }
 }
 
+/// Resets all of the subject's limits.
+pub async fn clear_subject(
+    executor: impl PgExecutor<'_>,
+    subject: impl Display,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM rate_limits WHERE subject_hash = $1",
+        hash_key(subject)
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn purge_expired_counters(executor: impl PgExecutor<'_>) -> anyhow::Result<()> {
+    // A sign-in locks two counters, so waiting for one of them here could deadlock.
+    sqlx::query!(
+        "DELETE FROM rate_limits WHERE (subject_hash, name, scope_hash) IN (
+             SELECT subject_hash, name, scope_hash FROM rate_limits
+             WHERE expires_at <= now() FOR UPDATE SKIP LOCKED
+         )"
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
 /// Keys include e-mail and IP addresses, which are not stored as text.
 fn hash_key(key: impl Display) -> Vec<u8> {
     Sha256::digest(key.to_string()).to_vec()

@@ -15,7 +15,7 @@ use crate::{
     app::AppState,
     billing, captures,
     error::{ApiError, ApiResult, ErrorBody},
-    extract, feed, identity, password_reset, plans, research, usage,
+    extract, feed, identity, password_reset, plans, research, sync, usage,
 };
 
 pub fn register_routes(config: &mut ServiceConfig) {
@@ -25,6 +25,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .configure(accounts::register_routes)
         .configure(identity::register_routes)
         .configure(password_reset::register_routes)
+        .configure(sync::register_routes)
         .configure(captures::register_routes)
         .configure(plans::register_routes)
         .configure(feed::register_routes)

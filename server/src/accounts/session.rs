@@ -102,6 +102,13 @@ pub async fn end_all_sessions(executor: impl PgExecutor<'_>, user_id: Uuid) -> s
     Ok(())
 }
 
+pub async fn purge_expired_sessions(pool: &PgPool) -> anyhow::Result<()> {
+    sqlx::query!("DELETE FROM sessions WHERE expires_at <= now()")
+        .execute(pool)
+        .await?;
+    Ok(())
+}
+
 pub struct SessionKeys {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,

@@ -10,4 +10,5 @@ mod password_reset;
 mod plans;
 mod research;
 mod support;
+mod sync;
 mod usage;

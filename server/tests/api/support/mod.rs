@@ -2,12 +2,14 @@
 
 mod client;
 mod database;
+mod records;
 
 use std::{sync::Arc, time::Duration};
 
 use actix_web::web::Data;
 pub use client::{TestClient, TestResponse, TestUser};
 use database::TestDatabase;
+pub use records::{build_focus_session, build_habit, build_habit_check, build_task};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use tokio::{sync::oneshot, task::JoinHandle};
@@ -107,29 +109,6 @@ impl TestApp {
 
 pub fn build_credentials(email: &str, password: &str) -> Value {
     json!({ "email": email, "password": password, "timezone": TIMEZONE })
-}
-
-/// Returns an open task with the fields of `overrides`.
-pub fn build_task(overrides: Value) -> Value {
-    let defaults =
-        json!({ "title": "Buy milk", "priority": "none", "reminder": "none", "status": "open" });
-    build_record(defaults, overrides)
-}
-
-/// Returns a synced record with a new id and the fields of `defaults`, then of `overrides`.
-pub fn build_record(defaults: Value, overrides: Value) -> Value {
-    let mut record = json!({
-        "id": nanoid::nanoid!(),
-        "createdAt": "2025-01-01T00:00:00.000Z",
-        "updatedAt": "2025-01-01T00:00:00.000Z",
-        "deleted": false,
-    });
-    for fields in [defaults, overrides] {
-        for (name, value) in fields.as_object().unwrap() {
-            record[name] = value.clone();
-        }
-    }
-    record
 }
 
 /// Calls `probe` until it returns a value.

@@ -3,7 +3,11 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::types::{LocalDate, LocalTime, RecordId, UtcTimestamp, define_text};
+use crate::{
+    events::Topic,
+    sync::{Collection, implement_accessors},
+    types::{LocalDate, LocalTime, RecordId, UtcTimestamp, define_text, validate_range},
+};
 
 define_text!(Title, 1..=200);
 define_text!(Notes, 0..=10_000);
@@ -85,4 +89,32 @@ pub struct Task {
     pub created_at: UtcTimestamp,
     pub updated_at: UtcTimestamp,
     pub deleted: bool,
+}
+
+impl Collection for Task {
+    const TABLE: &'static str = "tasks";
+    const COLUMNS: &'static [&'static str] = &[
+        "id",
+        "capture_id",
+        "title",
+        "notes",
+        "due_date",
+        "due_time",
+        "priority",
+        "reminder",
+        "duration_min",
+        "status",
+        "completed_at",
+        "created_at",
+        "updated_at",
+        "deleted",
+    ];
+    const TOPIC: Topic = Topic::Tasks;
+    const MAX_RECORD_COUNT: usize = 100_000;
+
+    implement_accessors!();
+
+    fn validate(&self) -> Result<(), String> {
+        validate_range("durationMin", self.duration_min, 1..=1440)
+    }
 }

@@ -1,5 +1,0 @@
-//! Tasks.
-
-mod record;
-
-pub use record::{Notes, Priority, Reminder, Task, TaskStatus, Title};
