@@ -71,7 +71,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
   parserOptions: { ecmaVersion: 'latest' },
-  ignorePatterns: ['/android/', '/ios/', '/server/', '/build/', '/playwright-report/'],
+  ignorePatterns: ['/android/', '/ios/', '/server/', '/build/', '/src/api/generated/'],
   reportUnusedDisableDirectives: true,
   rules: {
     'no-empty': 'error',

@@ -7,8 +7,6 @@ const PRODUCTS = [
   { id: 'app.voicedo.planner.pro.yearly', period: 'year', displayPrice: '$39.99', price: 39.99 },
 ];
 
-export const PURCHASE_OUTCOMES = ['succeed', 'cancel', 'fail', 'pending', 'unreachable'];
-
 /** @implements {import('../../src/adapters/account').Billing} */
 export class FakeBilling {
   #state;
@@ -56,13 +54,20 @@ export class FakeBilling {
     this.finishedPurchases.push(purchase);
   };
 
-  /** purchaseOutcome is one of PURCHASE_OUTCOMES. */
+  /** purchaseOutcome is 'succeed', 'cancel', 'fail', 'pending' or 'unreachable'. */
   setOutcome = purchaseOutcome => this.#state.update({ purchaseOutcome });
 
   setOwnedPurchase = ownedPurchase => this.#state.update({ ownedPurchase });
 
   approvePendingPurchase = async () => {
     this.#purchases.emit(await this.#completeOrder(this.#state.get().pendingOrder));
+  };
+
+  /** Drops the owned purchase and reports it, as the store does after a refund or expiry. */
+  revokePurchase = () => {
+    const { ownedPurchase } = this.#state.get();
+    this.setOwnedPurchase(null);
+    this.#purchases.emit(ownedPurchase);
   };
 
   #completeOrder = async order => {

@@ -3,16 +3,6 @@ import { FakeSignInButton } from './FakeSignInButton';
 
 const PROVIDERS = { ios: 'apple', android: 'google' };
 
-/** Those after cancel are the reasons of a failed SignInResult. */
-export const SIGN_IN_OUTCOMES = [
-  'succeed',
-  'cancel',
-  'deviceAccount',
-  'network',
-  'playServices',
-  'configuration',
-];
-
 /** @implements {import('../../src/adapters/account').PlatformSignIn} */
 export class FakePlatformSignIn {
   #state;
@@ -42,6 +32,6 @@ export class FakePlatformSignIn {
     return { status: 'success', credential };
   };
 
-  /** signInOutcome is one of SIGN_IN_OUTCOMES. */
+  /** signInOutcome is 'succeed', 'cancel' or the reason of a failed SignInResult. */
   setOutcome = signInOutcome => this.#state.update({ signInOutcome });
 }

@@ -1,7 +1,7 @@
 const PROGRESS_INTERVAL_MS = 100;
 
 /** What the recorder "hears", in rotation, unless other words are set. */
-export const SAMPLE_MEMOS = [
+const SAMPLE_MEMOS = [
   'buy milk tomorrow and call the plumber at 7pm',
   'set an alarm at 3pm to stretch',
   "remind me to renew the passport on Friday at 10am, it's urgent",

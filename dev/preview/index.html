@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Voice Do Planner preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/panel/layout.css" />
+    <link rel="stylesheet" href="/panel/controls.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/panel/main.js"></script>
+  </body>
+</html>

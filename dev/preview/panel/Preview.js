@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DEMO_LOGIN } from '../../sampleData/demoLogin.mjs';
+import { PHONE_PATH } from '../paths.mjs';
+import { SCREEN_SIZES } from '../screenSizes.mjs';
+import { useDeviceState } from '../useDeviceState';
+import { AlertsSection } from './AlertsSection';
+import { CalendarSection } from './CalendarSection';
+import { ClockSection } from './ClockSection';
+import { DeviceSection } from './DeviceSection';
+import { OutboxSection } from './OutboxSection';
+import { PermissionsSection } from './PermissionsSection';
+import { StoreSection } from './StoreSection';
+import { VoiceSection } from './VoiceSection';
+
+/** The height that the bezel and the page's margins add to the screen. */
+const FRAME_MARGIN = 64;
+
+function Sections({ adapters, ...deviceProps }) {
+  const props = { adapters, state: useDeviceState(adapters) };
+  return (
+    <div className="sections">
+      <VoiceSection {...props} />
+      <DeviceSection {...props} {...deviceProps} />
+      <ClockSection {...props} />
+      <AlertsSection {...props} />
+      <CalendarSection {...props} />
+      <PermissionsSection {...props} />
+      <StoreSection {...props} />
+      <OutboxSection {...props} />
+    </div>
+  );
+}
+
+function Introduction() {
+  return (
+    <header>
+      <p className="eyebrow">Browser preview</p>
+      <h1>Voice Do Planner</h1>
+      <p>
+        The app, its server and its database are real. The phone is a stand-in, driven from here. So
+        are transcription, research, mail, platform sign-in and the store, until <code>.env</code>{' '}
+        names real services.
+      </p>
+      <p className="login">
+        Demo login <code>{DEMO_LOGIN.email}</code> <code>{DEMO_LOGIN.password}</code>
+      </p>
+    </header>
+  );
+}
+
+export function Preview() {
+  const frame = useRef(null);
+  const [adapters, setAdapters] = useState(null);
+  const [display, setDisplay] = useState(() => ({
+    size: 'regular',
+    colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+  }));
+  const size = SCREEN_SIZES[display.size];
+  const zoom = Math.min(1, useWindowDimensions().height / (size.height + FRAME_MARGIN));
+
+  return (
+    <main>
+      <div className="stage" style={{ width: (size.width + FRAME_MARGIN) * zoom }}>
+        <div className="bezel" style={{ scale: String(zoom) }}>
+          <iframe
+            ref={frame}
+            title="Phone"
+            src={PHONE_PATH}
+            style={{ ...size, colorScheme: display.colorScheme }}
+            onLoad={() => setAdapters(frame.current.contentWindow.phone?.adapters)}
+          />
+        </div>
+      </div>
+      <div className="panel">
+        <Introduction />
+        {adapters && (
+          <Sections
+            adapters={adapters}
+            display={display}
+            onDisplayChange={changes => setDisplay({ ...display, ...changes })}
+            onRelaunch={() => frame.current.contentWindow.location.replace(PHONE_PATH)}
+          />
+        )}
+      </div>
+    </main>
+  );
+}

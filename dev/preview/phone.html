@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Voice Do</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone/phone.css" />
+  </head>
+  <body>
+    <div id="app"></div>
+    <div id="system"></div>
+    <script type="module" src="/phone/main.js"></script>
+  </body>
+</html>

@@ -1,0 +1,17 @@
+import { defineScene, expect, getTimestamp } from '../support/index.mjs';
+
+defineScene('ringing alarm', async ({ app, page }) => {
+  await app.launch({ ringingAlarm: { title: 'Stretch', fireAt: getTimestamp('15:00') } });
+  await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
+});
+
+defineScene('notification banner', async ({ app, fakes, page }) => {
+  await app.launch();
+  await fakes.notifier.showNotification({
+    id: 'plumber',
+    title: 'Call the plumber',
+    body: 'Due at 7:00 PM',
+    url: 'voicedo://',
+  });
+  await expect(page.getByRole('button', { name: 'Notification: Call the plumber' })).toBeVisible();
+});
