@@ -5,6 +5,7 @@ import { startAssistantImport } from './services/assistantImport';
 import { startAutosave } from './services/autosave';
 import { createRetryingJob } from './services/backoff';
 import { startCaptureQueue } from './services/captureQueue';
+import { startCaptureWatch } from './services/captureWatch';
 import { startFocusMonitor } from './services/focusMonitor';
 import { startLiveUpdates } from './services/liveUpdates';
 import { startNetworkMonitor } from './services/networkMonitor';
@@ -31,6 +32,7 @@ const SERVICES = [
   startCaptureQueue,
   startAssistantImport,
   startAlertScheduler,
+  startCaptureWatch,
   startFocusMonitor,
   startPurchaseMonitor,
 ];

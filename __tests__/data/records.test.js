@@ -24,6 +24,15 @@ test('a new record has null for each absent optional field', async () => {
   expect(app.select(selectRecord, 'tasks', task.id)).toBe(task);
 });
 
+test('an edit drops NUL and half an emoji, and keeps all other text', async () => {
+  const task = buildTask();
+  const app = await createTestRuntime({ tasks: [task] });
+
+  app.dispatch(renameTask(task, 'Caf\0é\ude00 😀\ud83d'));
+
+  expect(app.select(selectRecord, 'tasks', task.id).title).toBe('Café 😀');
+});
+
 test('a deleted record is hidden until it is restored', async () => {
   const task = buildTask();
   const app = await createTestRuntime({ tasks: [task] });

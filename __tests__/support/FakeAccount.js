@@ -81,7 +81,11 @@ export class FakeAccount {
       records: validRecords.map(getStoredRecord),
       rejected: records
         .filter(isRejected)
-        .map(({ id }) => ({ id, code: this.rejectionCodes.get(id) })),
+        .map(({ id }) => ({
+          id,
+          code: this.rejectionCodes.get(id),
+          message: 'The record is rejected',
+        })),
     };
   }
 

@@ -44,8 +44,8 @@ export function buildHabit(fields) {
   });
 }
 
-export function buildHabitCheck({ habitId, ...fields }) {
-  return buildRecord('check', { habitId, date: '2027-01-10', ...fields });
+export function buildHabitCheck({ habitId, date = '2027-01-10', ...fields }) {
+  return buildRecord('check', { id: `${habitId}_${date}`, habitId, date, ...fields });
 }
 
 export function buildFocusSession({ taskId, ...fields }) {

@@ -1,3 +1,4 @@
+import { zSignInResponse } from './generated/schemas';
 import { buildAuthHeaders } from './sessionClient';
 
 /**
@@ -6,7 +7,8 @@ import { buildAuthHeaders } from './sessionClient';
  * @param {import('./httpClient').Request} sendRequest
  */
 export function createAuthApi(sendRequest) {
-  const startSession = (url, data) => sendRequest({ method: 'POST', url, data });
+  const startSession = (url, data) =>
+    sendRequest({ method: 'POST', url, data, schema: zSignInResponse });
 
   return {
     signUp: data => startSession('/auth/signup', data),

@@ -1,17 +1,28 @@
-const ENDPOINTS = {
-  tasks: { url: '/tasks' },
-  habits: { url: '/habits' },
-  habitChecks: { url: '/habit-checks' },
-  focusSessions: { url: '/focus-sessions' },
-  plans: { url: '/plans' },
-};
+import * as schemas from './generated/schemas';
 
-const OPTIONAL_FIELDS = {
-  tasks: ['captureId', 'notes', 'dueDate', 'dueTime', 'durationMin', 'completedAt'],
-  habits: ['weekdays', 'monthDay', 'time'],
-  habitChecks: [],
-  focusSessions: ['endedAt', 'elapsedMin'],
-  plans: [],
+function defineEndpoint(url, recordSchema, pageSchema, pushResultSchema) {
+  const optionalFields = Object.entries(recordSchema.shape)
+    .filter(([, fieldSchema]) => fieldSchema.safeParse(undefined).success)
+    .map(([field]) => field);
+  return { url, optionalFields, pageSchema, pushResultSchema };
+}
+
+const ENDPOINTS = {
+  tasks: defineEndpoint('/tasks', schemas.zTask, schemas.zPageTask, schemas.zPushResultTask),
+  habits: defineEndpoint('/habits', schemas.zHabit, schemas.zPageHabit, schemas.zPushResultHabit),
+  habitChecks: defineEndpoint(
+    '/habit-checks',
+    schemas.zHabitCheck,
+    schemas.zPageHabitCheck,
+    schemas.zPushResultHabitCheck,
+  ),
+  focusSessions: defineEndpoint(
+    '/focus-sessions',
+    schemas.zFocusSession,
+    schemas.zPageFocusSession,
+    schemas.zPushResultFocusSession,
+  ),
+  plans: { url: '/plans', optionalFields: [] },
 };
 
 export const COLLECTIONS = Object.keys(ENDPOINTS);
@@ -19,7 +30,7 @@ export const COLLECTIONS = Object.keys(ENDPOINTS);
 /** Returns a copy of record in which every absent optional field is null. */
 export function normalizeRecord(collection, record) {
   const normalized = { ...record };
-  for (const field of OPTIONAL_FIELDS[collection]) {
+  for (const field of ENDPOINTS[collection].optionalFields) {
     normalized[field] ??= null;
   }
   return normalized;
@@ -28,9 +39,13 @@ export function normalizeRecord(collection, record) {
 /** @param {import('./httpClient').Request} sendRequest */
 export function createSyncApi(sendRequest) {
   return {
-    pullRecords: (collection, cursor) =>
-      sendRequest({ url: ENDPOINTS[collection].url, params: { cursor } }),
-    pushRecords: (collection, records) =>
-      sendRequest({ method: 'PUT', url: ENDPOINTS[collection].url, data: { records } }),
+    pullRecords(collection, cursor) {
+      const { url, pageSchema } = ENDPOINTS[collection];
+      return sendRequest({ url, params: { cursor }, schema: pageSchema });
+    },
+    pushRecords(collection, records) {
+      const { url, pushResultSchema } = ENDPOINTS[collection];
+      return sendRequest({ method: 'PUT', url, data: { records }, schema: pushResultSchema });
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import { COLLECTIONS, normalizeRecord } from '../api/sync';
+import { removeInvalidCharacters } from '../utils/removeInvalidCharacters';
 import { getEntry } from './buckets';
 import { recordsEdited, recordsReceived } from './recordsReducer';
 import { compareStrings, createEntrySelector } from './sortedSelector';
@@ -46,6 +47,16 @@ function computeStamp(state, clock, previousRecord) {
   return new Date(Math.max(clock.now() + selectClockOffsetMs(state), minimumMs)).toISOString();
 }
 
+/** Returns fields without the characters that the server refuses in text. */
+function cleanFields(fields) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? removeInvalidCharacters(value) : value,
+    ]),
+  );
+}
+
 /** Creates a record and returns it. With the id of a deleted record, it replaces that record. */
 export const createRecord =
   (collection, fields) =>
@@ -55,7 +66,7 @@ export const createRecord =
     const updatedAt = computeStamp(getState(), adapters.clock, previousRecord);
     const createdAt = previousRecord?.createdAt ?? updatedAt;
     const record = normalizeRecord(collection, {
-      ...fields,
+      ...cleanFields(fields),
       id,
       createdAt,
       updatedAt,
@@ -77,7 +88,10 @@ export const updateRecords =
       const record = recordsById.get(id) ?? selectStoredRecord(getState(), collection, id);
       if (record) {
         const updatedAt = computeStamp(getState(), adapters.clock, record);
-        recordsById.set(id, normalizeRecord(collection, { ...record, ...changes, updatedAt }));
+        recordsById.set(
+          id,
+          normalizeRecord(collection, { ...record, ...cleanFields(changes), updatedAt }),
+        );
       }
     }
     dispatch(recordsEdited({ collection, records: [...recordsById.values()] }));

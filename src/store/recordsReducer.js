@@ -85,11 +85,10 @@ function applyPushedBatch({ buckets, cursor }, { sentRecords, records, rejection
   );
   const winners = records.filter(({ id }) => uneditedIds.has(id));
   const rejectedIds = rejections.map(({ record }) => record.id);
-  const winnerIds = new Set(winners.map(({ id }) => id));
   return {
     buckets: storeServerRecords(removeRecords(buckets, rejectedIds), winners),
-    // The server's version of a rejected record may lie before the cursor.
-    cursor: rejectedIds.every(id => winnerIds.has(id)) ? cursor : null,
+    // The server's version of a rejected record lies before the cursor, unless it was purged.
+    cursor: rejections.every(({ code }) => code === 'purged') ? cursor : null,
   };
 }
 
