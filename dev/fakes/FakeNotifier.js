@@ -1,6 +1,6 @@
 import { Emitter } from './Emitter';
 
-const MAX_ALERT_COUNTS = { ios: 64, android: 500 };
+const MAX_ALERT_COUNTS = { ios: 64, android: 450 };
 
 /** @implements {import('../../src/adapters/schedule').Notifier} */
 export class FakeNotifier {
@@ -23,6 +23,9 @@ export class FakeNotifier {
     const { pendingAlerts, scheduleCount, isNotifierRefusing } = this.#state.get();
     if (isNotifierRefusing || pendingAlerts.length >= this.maxAlertCount) {
       throw new Error(`The OS refused alert ${alert.id}; ${pendingAlerts.length} are pending`);
+    }
+    if (Date.parse(alert.fireAt) <= this.#clock.now()) {
+      throw new Error(`fireAt (${alert.fireAt}) of alert ${alert.id} is in the past`);
     }
     const osId = `os-alert-${scheduleCount + 1}`;
     this.#state.update({

@@ -16,7 +16,13 @@ export async function relaunchApp(page) {
  * and an empty calendar. options are those of createFakeAdapters, as JSON values.
  */
 export async function launchApp(page, { now = getTimestamp(MORNING_TIME), ...options } = {}) {
-  const state = { permissions: {}, events: [], clockTime: new Date(now).getTime(), ...options };
+  const state = {
+    permissions: {},
+    events: [],
+    deviceAccountId: crypto.randomUUID(),
+    clockTime: new Date(now).getTime(),
+    ...options,
+  };
   await page.addInitScript(
     ([key, initialState]) => {
       if (location.protocol === 'http:' && !localStorage.getItem(key)) {
