@@ -2,6 +2,7 @@ import { createApi } from './api/createApi';
 import { startAccountMonitor } from './services/accountMonitor';
 import { startAlertScheduler } from './services/alertScheduler';
 import { startAssistantImport } from './services/assistantImport';
+import { startAudioCleanup } from './services/audioCleanup';
 import { startAutosave } from './services/autosave';
 import { createRetryingJob } from './services/backoff';
 import { startCaptureQueue } from './services/captureQueue';
@@ -30,6 +31,7 @@ const SERVICES = [
   startAccountMonitor,
   startUsageRefresh,
   startCaptureQueue,
+  startAudioCleanup,
   startAssistantImport,
   startAlertScheduler,
   startCaptureWatch,
