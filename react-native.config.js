@@ -1,0 +1,7 @@
+// Each platform links only its own sign-in library.
+module.exports = {
+  dependencies: {
+    '@invertase/react-native-apple-authentication': { platforms: { android: null } },
+    '@react-native-google-signin/google-signin': { platforms: { ios: null } },
+  },
+};

@@ -1,0 +1,31 @@
+import SystemPicker from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
+import { convertFromPickerDate, convertToPickerDate } from './pickerValues';
+
+/** @type {import('../adapters/device').DateTimePicker} */
+export function DateTimePicker({
+  mode,
+  value,
+  onChange,
+  accessibilityLabel,
+  theme,
+  minuteInterval,
+}) {
+  return (
+    <SystemPicker
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      value={convertToPickerDate(mode, value)}
+      onValueChange={(_event, date) => onChange(convertFromPickerDate(mode, date))}
+      minuteInterval={minuteInterval}
+      accessibilityLabel={accessibilityLabel}
+      accentColor={theme.colors.accent}
+      themeVariant={theme.isDark ? 'dark' : 'light'}
+      style={styles.picker}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});
