@@ -17,7 +17,7 @@ use crate::{
     ai, billing, captures,
     config::{Config, Environment},
     events::EventBus,
-    identity, mail, research, routes,
+    identity, mail, password_reset, research, routes,
 };
 
 pub struct AppState {
@@ -33,7 +33,9 @@ pub struct AppState {
     pub search: research::SearchClient,
     pub billing: billing::Stores,
     pub identity: identity::IdentityProviders,
-    pub mailer: mail::Mailer,
+    /// `None` when mail is not configured.
+    pub mailer: Option<mail::Mailer>,
+    pub reset_code_hasher: password_reset::ResetCodeHasher,
 }
 
 impl AppState {
@@ -75,6 +77,7 @@ impl Application {
             billing: billing::Stores::from_environment(environment)?,
             identity: identity::IdentityProviders::from_environment(environment)?,
             mailer: mail::Mailer::from_environment(environment)?,
+            reset_code_hasher: password_reset::ResetCodeHasher::new(&config.session_secret)?,
         });
         let server = create_server(state.clone(), listener)?;
         Ok(Self {

@@ -1,7 +1,21 @@
-//! Password reset.
+//! Password reset with a mailed, single-use code. No answer reveals whether an address has an account.
 
-pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+mod code;
+mod confirm;
+mod repository;
+mod request;
 
-pub async fn purge_reset_codes(_state: &crate::app::AppState) -> anyhow::Result<()> {
-    Ok(())
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use self::code::ResetCodeHasher;
+use crate::app::AppState;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    config
+        .service(request::request_password_reset)
+        .service(confirm::confirm_password_reset);
+}
+
+pub async fn purge_reset_codes(state: &AppState) -> anyhow::Result<()> {
+    Ok(repository::delete_expired_codes(&state.pool).await?)
 }

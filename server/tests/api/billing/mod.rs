@@ -1,1 +1,105 @@
-//! Tests of `billing`.
+//! Purchase verification and the paid tier. A test that loops over `STORES` holds for both.
+
+mod mock_stores;
+mod ownership;
+mod protocol;
+mod reverification;
+mod verification;
+
+use mock_stores::{PURCHASE_TOKEN, Store, StoreRecord};
+use serde_json::Value;
+use voice_do_server::billing::reverify_subscriptions;
+use wiremock::{MockServer, Request, ResponseTemplate};
+
+use crate::support::{TestApp, TestResponse, TestUser};
+
+/// A server, a mock of one store, and a free user whose active purchase that store confirms.
+struct BillingFixture {
+    app: TestApp,
+    store: Store,
+    store_server: MockServer,
+    user: TestUser,
+    record: StoreRecord,
+}
+
+impl BillingFixture {
+    async fn spawn(store: Store) -> Self {
+        let store_server = MockServer::start().await;
+        let app = mock_stores::spawn_app(&store_server).await;
+        let user = app.sign_up().await;
+        let record = build_record_for(&user).await;
+        let fixture = Self {
+            app,
+            store,
+            store_server,
+            user,
+            record,
+        };
+        fixture.mount_record(&fixture.record).await;
+        fixture
+    }
+
+    /// Like `spawn`, with the purchase already verified.
+    async fn spawn_subscribed(store: Store) -> Self {
+        let fixture = Self::spawn(store).await;
+        assert_eq!(
+            fixture.verify_purchase().await.expect_status(200)["tier"],
+            "pro"
+        );
+        fixture
+    }
+
+    async fn mount_record(&self, record: &StoreRecord) {
+        self.mount_response(self.store.build_response(record)).await;
+    }
+
+    async fn mount_response(&self, response: ResponseTemplate) {
+        mock_stores::mount_response(&self.store_server, response).await;
+    }
+
+    async fn verify_purchase(&self) -> TestResponse {
+        self.verify_purchase_as(&self.user).await
+    }
+
+    async fn verify_purchase_as(&self, user: &TestUser) -> TestResponse {
+        user.post(
+            "/billing/verify",
+            &self.store.build_purchase(PURCHASE_TOKEN),
+        )
+        .await
+    }
+
+    async fn list_store_requests(&self) -> Vec<Request> {
+        self.store_server.received_requests().await.unwrap()
+    }
+
+    /// Moves the stored subscriptions' times into the past, as if `interval` had elapsed.
+    async fn advance_time(&self, interval: &str) {
+        sqlx::query(
+            "UPDATE subscriptions SET expires_at = expires_at - $1::interval,
+                 next_verification_at = next_verification_at - $1::interval",
+        )
+        .bind(interval)
+        .execute(&self.app.pool)
+        .await
+        .unwrap();
+    }
+
+    async fn run_job_after(&self, interval: &str) {
+        self.advance_time(interval).await;
+        reverify_subscriptions(&self.app.state).await.unwrap();
+    }
+}
+
+async fn get_account(user: &TestUser) -> Value {
+    user.get("/account").await.expect_status(200)
+}
+
+async fn get_tier(user: &TestUser) -> Value {
+    get_account(user).await["tier"].take()
+}
+
+async fn build_record_for(user: &TestUser) -> StoreRecord {
+    let account = get_account(user).await;
+    StoreRecord::build_active(account["billingAccountId"].as_str().map(str::to_owned))
+}

@@ -1,0 +1,32 @@
+//! Why a platform credential was not accepted.
+
+use actix_web::http::StatusCode;
+
+use crate::error::ApiError;
+
+pub enum IdentityError {
+    InvalidCredential(String),
+    ProviderUnavailable(anyhow::Error),
+}
+
+impl From<anyhow::Error> for IdentityError {
+    fn from(cause: anyhow::Error) -> Self {
+        Self::ProviderUnavailable(cause)
+    }
+}
+
+impl From<IdentityError> for ApiError {
+    fn from(error: IdentityError) -> Self {
+        match error {
+            IdentityError::InvalidCredential(message) => {
+                Self::new(StatusCode::UNAUTHORIZED, "invalid_identity_token", message)
+            }
+            IdentityError::ProviderUnavailable(cause) => Self::new(
+                StatusCode::SERVICE_UNAVAILABLE,
+                "identity_provider_unavailable",
+                "the identity provider gave no usable answer",
+            )
+            .with_cause(cause),
+        }
+    }
+}
