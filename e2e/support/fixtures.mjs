@@ -38,10 +38,10 @@ export const test = base.extend({
 
   api: ({ account }, use) => use(account.api),
 
-  /** `launch(options)` starts signed in to account, or signed out with `{ token: null }`. */
+  /** `launch(options)` starts signed in to account, or signed out with `{ account: null }`. */
   app: ({ page, account }, use) =>
     use({
-      launch: options => launchApp(page, { token: account.token, ...options }),
+      launch: options => launchApp(page, { account, ...options }),
       relaunch: () => relaunchApp(page),
     }),
 

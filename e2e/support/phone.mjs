@@ -5,6 +5,13 @@ import { getTimestamp } from '../../dev/sampleData/dates.mjs';
 
 const MORNING_TIME = '08:00';
 
+/** Runs in the page before each load, and leaves the state of an earlier load alone. */
+function seedDeviceState({ key, state }) {
+  if (location.protocol === 'http:' && !localStorage.getItem(key)) {
+    localStorage.setItem(key, JSON.stringify({ ...state, clockSetAt: Date.now() }));
+  }
+}
+
 /** Starts or restarts the app at its first screen. Storage and the fakes keep their state. */
 export async function relaunchApp(page) {
   await page.goto(PHONE_PATH);
@@ -13,25 +20,32 @@ export async function relaunchApp(page) {
 
 /**
  * Starts the app on a new phone, in the morning of the real date, with every permission granted
- * and an empty calendar. options are those of createFakeAdapters, as JSON values.
+ * and an empty calendar, and signs in to account if one is given. The other options are those of
+ * createFakeAdapters, as JSON values; isOnline and initialUrl apply after the sign-in.
  */
-export async function launchApp(page, { now = getTimestamp(MORNING_TIME), ...options } = {}) {
-  const state = {
-    permissions: {},
-    events: [],
-    deviceAccountId: crypto.randomUUID(),
-    clockTime: new Date(now).getTime(),
-    ...options,
-  };
-  await page.addInitScript(
-    ([key, initialState]) => {
-      if (location.protocol === 'http:' && !localStorage.getItem(key)) {
-        localStorage.setItem(key, JSON.stringify({ ...initialState, clockSetAt: Date.now() }));
-      }
+export async function launchApp(
+  page,
+  { account, now = getTimestamp(MORNING_TIME), isOnline = true, initialUrl = null, ...options } = {},
+) {
+  await page.addInitScript(seedDeviceState, {
+    key: DEVICE_STATE_KEY,
+    state: {
+      clockTime: new Date(now).getTime(),
+      deviceAccountId: crypto.randomUUID(),
+      events: [],
+      permissions: {},
+      ...options,
     },
-    [DEVICE_STATE_KEY, state],
-  );
+  });
   await relaunchApp(page);
+  if (account) {
+    const { email, password } = account;
+    await page.evaluate(credentials => window.phone.signIn(credentials), { email, password });
+  }
+  await createFakesHandle(page).deviceState.update({ isOnline, initialUrl });
+  if (initialUrl) {
+    await relaunchApp(page);
+  }
 }
 
 /** Returns an object on which `fakes.clock.advance(1000)` calls that adapter method in the page. */

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { App } from '../../../App';
 import { ThemeProvider } from '../../../src/context/ThemeContext';
 import { createRuntime } from '../../../src/runtime';
+import { signIn } from '../../../src/store/session';
 import { API_PATH } from '../paths.mjs';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { connectDeepLinks } from './deepLinks';
@@ -26,7 +27,11 @@ const runtime = createRuntime({
 runtime.start();
 
 // The panel, the browser tests and the benchmarks reach the fakes through this global.
-window.phone = { adapters, runtime };
+window.phone = {
+  adapters,
+  runtime,
+  signIn: credentials => runtime.store.dispatch(signIn(credentials)),
+};
 
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
 createRoot(document.getElementById('system')).render(
