@@ -1,5 +1,5 @@
 import { selectIsSessionExpired } from '../../src/store/session';
-import { selectIsOnline } from '../../src/store/sync';
+import { selectIsOnline, syncNow } from '../../src/store/sync';
 import { buildTask } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
 import { listTitles, renameTask } from './taskHelpers';
@@ -25,6 +25,16 @@ test('an unreachable server counts as offline', async () => {
 
   app.server.setReachable(false);
   await flushPromises();
+
+  expect(app.select(selectIsOnline)).toBe(false);
+});
+
+test('a push with nothing to send does not end the offline state', async () => {
+  const app = await createTestRuntime();
+  app.server.setReachable(false);
+  await flushPromises();
+
+  await app.dispatch(syncNow([]));
 
   expect(app.select(selectIsOnline)).toBe(false);
 });

@@ -109,7 +109,7 @@ test('a clock that is 45 minutes slow stamps edits with the server time, also af
   const serverTime = firstLaunch.server.getTime();
   firstLaunch.server.getTime = () => serverTime;
   firstLaunch.clock.advance(-45 * MINUTE_MS);
-  await firstLaunch.dispatch(syncNow());
+  await flushPromises();
   firstLaunch.networkStatus.setOnline(false);
 
   const app = await firstLaunch.relaunch();

@@ -1,5 +1,8 @@
 import * as schemas from './generated/schemas';
 
+/** A full page of 2,000 records must fit on a slow mobile link. */
+const SYNC_TIMEOUT_MS = 60_000;
+
 function defineEndpoint(url, recordSchema, pageSchema, pushResultSchema) {
   const optionalFields = Object.entries(recordSchema.shape)
     .filter(([, fieldSchema]) => fieldSchema.safeParse(undefined).success)
@@ -41,11 +44,17 @@ export function createSyncApi(sendRequest) {
   return {
     pullRecords(collection, cursor) {
       const { url, pageSchema } = ENDPOINTS[collection];
-      return sendRequest({ url, params: { cursor }, schema: pageSchema });
+      return sendRequest({ url, params: { cursor }, schema: pageSchema, timeout: SYNC_TIMEOUT_MS });
     },
     pushRecords(collection, records) {
       const { url, pushResultSchema } = ENDPOINTS[collection];
-      return sendRequest({ method: 'PUT', url, data: { records }, schema: pushResultSchema });
+      return sendRequest({
+        method: 'PUT',
+        url,
+        data: { records },
+        schema: pushResultSchema,
+        timeout: SYNC_TIMEOUT_MS,
+      });
     },
   };
 }

@@ -15,7 +15,7 @@ export function startSyncScheduler({ store, adapters }) {
   return runWhileSignedIn(store, () => startSessionSync(store, adapters));
 }
 
-function startSessionSync(store, { backgroundTask, lifecycle, networkStatus }) {
+function startSessionSync(store, { backgroundTask, clock, lifecycle, networkStatus }) {
   const staleCollections = new Set();
   const markStale = collections => collections.forEach(name => staleCollections.add(name));
 
@@ -60,6 +60,8 @@ function startSessionSync(store, { backgroundTask, lifecycle, networkStatus }) {
     subscribeToAction(store, socketConnected, restartSync),
     // This pull detects an unreachable server, and polls on networks that block WebSockets.
     subscribeToAction(store, socketClosed, () => requestPull(COLLECTIONS)),
+    // The response measures the offset of the changed clock.
+    clock.subscribe(restartSync),
     networkStatus.subscribe(isOnline => isOnline && restartSync()),
     lifecycle.subscribe(isForeground => (isForeground ? restartSync() : pushBeforeSuspension())),
     ...COLLECTIONS.map(name => subscribeToTopic(store, name, () => requestPull([name]))),

@@ -30,9 +30,21 @@ export const selectRejectedRecords = createSelector([state => state.sync.byId], 
 /** Returns whether stored data was corrupt and may have held unsent edits, until dismissed. */
 export const selectHasLostData = state => state.sync.hasLostData;
 
-const syncCollection = (collection, isPullRequested) => async (dispatch, getState) => {
+function selectIsPullDue(state, collection, pulledCollections) {
+  return pulledCollections.includes(collection) || state.records[collection].cursor === null;
+}
+
+function selectDueCollections(state, pulledCollections) {
+  return COLLECTIONS.filter(
+    collection =>
+      selectUnsentRecords(state, collection).length > 0 ||
+      selectIsPullDue(state, collection, pulledCollections),
+  );
+}
+
+const syncCollection = (collection, pulledCollections) => async (dispatch, getState) => {
   await dispatch(pushCollection(collection));
-  if (isPullRequested || getState().records[collection].cursor === null) {
+  if (selectIsPullDue(getState(), collection, pulledCollections)) {
     await dispatch(pullCollection(collection));
   }
 };
@@ -46,17 +58,18 @@ export const syncNow =
   (dispatch, getState, { syncQueue }) =>
     syncQueue.enqueue(async () => {
       const results = await Promise.allSettled(
-        COLLECTIONS.map(collection =>
-          dispatch(syncCollection(collection, pulledCollections.includes(collection))),
+        selectDueCollections(getState(), pulledCollections).map(collection =>
+          dispatch(syncCollection(collection, pulledCollections)),
         ),
       );
       const error = results.find(({ status }) => status === 'rejected')?.reason;
-      if (!error) {
+      if (error) {
+        if (error.code !== 'cancelled' && error.status !== 401) {
+          dispatch(syncFailed(serializeError(error)));
+        }
+        throw error;
+      }
+      if (results.length > 0) {
         dispatch(syncSucceeded());
-        return;
       }
-      if (error.code !== 'cancelled' && error.status !== 401) {
-        dispatch(syncFailed(serializeError(error)));
-      }
-      throw error;
     });
