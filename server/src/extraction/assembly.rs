@@ -1,0 +1,103 @@
+//! Builds the tasks of one clause from its words, its own fields and the ones that it inherits.
+
+use jiff::ZonedDateTime;
+
+use super::ExtractedTask;
+use super::chunks::Chunk;
+use super::clause::Clause;
+use super::grouping::{WAKING_PHRASES, starts_with_verb};
+use super::schedule::DayPart;
+use super::schedule::resolution::{Due, HourHints, resolve_schedule};
+use super::schedule::selection::select_schedule;
+use super::scope::{Inherited, apply_inherited_schedule};
+use super::title::{build_title, capitalize_title};
+use crate::tasks::{Priority, Reminder};
+
+/// Returns one task for each occurrence that the clause lists, which is usually one.
+pub fn build_tasks(
+    all_chunks: &[Chunk],
+    clause: &Clause,
+    inherited: Inherited,
+    captured_at: &ZonedDateTime,
+) -> Vec<ExtractedTask> {
+    let chunks = &all_chunks[clause.range.clone()];
+    let reminder = clause
+        .reminder
+        .or(inherited.reminder)
+        .unwrap_or(Reminder::None);
+    let hints = HourHints {
+        day_part: find_day_part_hint(chunks, clause),
+        is_bare_alarm: reminder == Reminder::Alarm && !clause.has_words(),
+    };
+    let selection = select_schedule(chunks, !starts_with_verb(all_chunks, clause));
+    let alternatives = selection
+        .alternatives
+        .iter()
+        .map(|alternative| alternative.fill_from(selection.schedule));
+    let dues: Option<Vec<Due>> = std::iter::once(selection.schedule)
+        .chain(alternatives)
+        .map(|schedule| {
+            resolve_schedule(
+                apply_inherited_schedule(schedule, inherited.schedule),
+                hints,
+                captured_at,
+            )
+        })
+        .collect();
+
+    // A date that cannot be resolved stays in the title.
+    let field_indices = if dues.is_some() {
+        selection.chunk_indices.as_slice()
+    } else {
+        &[]
+    };
+    let Some(title) = complete_title(build_title(chunks, field_indices), chunks, clause, reminder)
+    else {
+        return Vec::new();
+    };
+    dues.unwrap_or_else(|| vec![Due::default()])
+        .into_iter()
+        .map(|due| ExtractedTask {
+            title: title.clone(),
+            notes: None,
+            due_date: due.date,
+            due_time: due.time,
+            priority: clause.priority.unwrap_or(Priority::None),
+            reminder,
+        })
+        .collect()
+}
+
+/// Names a request that has no subject. Returns `None` if there is neither a subject nor a request.
+fn complete_title(
+    title: String,
+    chunks: &[Chunk],
+    clause: &Clause,
+    reminder: Reminder,
+) -> Option<String> {
+    let request_name = match reminder {
+        Reminder::Alarm => "Alarm",
+        Reminder::Notification => "Reminder",
+        Reminder::None => return (!title.is_empty()).then(|| capitalize_title(&title)),
+    };
+    Some(if title.is_empty() {
+        request_name.to_owned()
+    } else if clause.has_words() || chunks.iter().any(Chunk::is_emoji) {
+        capitalize_title(&title)
+    } else {
+        format!("{request_name} {title}")
+    })
+}
+
+fn find_day_part_hint(chunks: &[Chunk], clause: &Clause) -> Option<DayPart> {
+    let title_hint = chunks
+        .iter()
+        .filter(|chunk| chunk.is_word())
+        .find_map(|chunk| match chunk.start.word() {
+            "dinner" | "supper" | "bedtime" => Some(DayPart::Evening),
+            "breakfast" => Some(DayPart::Morning),
+            _ if chunk.start.is_at(&WAKING_PHRASES) => Some(DayPart::Morning),
+            word => DayPart::from_word(word).filter(|_| word != "eve"),
+        });
+    title_hint.or(clause.is_wake_request.then_some(DayPart::Morning))
+}

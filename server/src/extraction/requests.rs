@@ -1,0 +1,227 @@
+//! Parses requests for a notification or an alarm.
+
+use super::text::{Cursor, phrase_set};
+use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, TIME_WORDS, is_at_phrase_end};
+use crate::tasks::Reminder;
+
+/// The most words between "set" and "alarm", as in "set a 6 am daily gym alarm".
+const MAX_MODIFIER_COUNT: usize = 5;
+
+phrase_set!(
+    NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?, remember|reminder|remainder me,
+    be|get reminded|notified|alerted, need|want reminding|reminded, give me a heads up, give me a nudge"
+);
+phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
+phrase_set!(
+    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, be woken|awakened|woke up?, a? wake up call, a? wakeup call"
+);
+phrase_set!(
+    SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
+    need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book, turn|switch on"
+);
+phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
+phrase_set!(
+    NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more|additional|second|calendar, wake up, wakeup"
+);
+phrase_set!(ALARM_NOUNS = "alarm|alarms");
+phrase_set!(NOTIFICATION_NOUNS = "reminder|reminders|notification");
+phrase_set!(
+    /// Nouns that are a request only directly after "set a".
+    WEAK_NOUNS = "alert|remainder|remind|timer"
+);
+phrase_set!(
+    DEVICE_MODIFIERS = "smoke|fire|car|burglar|house|security|door|monoxide|co|false|intruder|shop|office|panic|home"
+);
+phrase_set!(
+    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings"
+);
+phrase_set!(
+    NOUN_CLOSERS = "clock|notification|alert|alarm|reminder, for me|us|myself, to be? set up?, be? set up?, on|in my phone,
+    to|that|which? will? go|goes off, to|that|which will? ring|rings|sound|sounds"
+);
+phrase_set!(
+    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so, for|about|of that|this|the one|event, beforehand"
+);
+
+#[derive(Debug, Clone, Copy)]
+pub struct Request {
+    pub reminder: Reminder,
+    pub form: RequestForm,
+    /// It ends in "about it" or the like, so its subject is the task before it.
+    pub refers_back: bool,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum RequestForm {
+    /// "remind me", "set an alarm"
+    Command,
+    /// "wake me"
+    Wake,
+    /// "alarm" with no verb directly before it
+    Noun,
+}
+
+pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
+    let (reminder, form) = if cursor.skip_phrase(&WAKE_PHRASES) {
+        (Reminder::Alarm, RequestForm::Wake)
+    } else if cursor.skip_phrase(&NOTIFY_PHRASES)
+        || cursor.try_parse(skip_bare_notify_verb).is_some()
+    {
+        cursor.try_parse(skip_other_recipients);
+        (Reminder::Notification, RequestForm::Command)
+    } else if let Some(reminder) = cursor.try_parse(parse_set_command) {
+        (reminder, RequestForm::Command)
+    } else {
+        (parse_noun_phrase(cursor)?, RequestForm::Noun)
+    };
+    let refers_back = cursor.try_parse(skip_back_reference).is_some();
+    Some(Request {
+        reminder,
+        form,
+        refers_back,
+    })
+}
+
+/// "remind about the rent" is a request, and "remind Tom about the rent" is a task.
+fn skip_bare_notify_verb(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_phrase(&BARE_NOTIFY_VERBS)?;
+    let word = cursor.word();
+    (cursor.is_at_break()
+        || PREPOSITIONS.contains(word)
+        || TIME_WORDS.contains(word)
+        || matches!(word, "that" | "i" | "this"))
+    .then_some(())
+}
+
+/// Skips the end of "remind me and my friends".
+fn skip_other_recipients(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_word(&["and"])?;
+    cursor.skip_phrase(&DETERMINERS);
+    (!ACTION_VERBS.contains(cursor.take_word())
+        && matches!(cursor.word(), "to" | "that" | "about" | "of"))
+    .then_some(())
+}
+
+fn skip_back_reference(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_phrase(&BACK_REFERENCES)?;
+    let word = cursor.word();
+    let is_determiner = matches!(cursor.previous_word(), "this" | "that")
+        && !matches!(word, "tomorrow" | "tonight" | "today");
+    (cursor.is_at_break()
+        || matches!(word, "at" | "on" | "in" | "for" | "and" | "please" | "too")
+        || !is_determiner && TIME_WORDS.contains(word))
+    .then_some(())
+}
+
+/// Parses "set up an alarm". Of "set a gym alarm" it parses "set a", which leaves "gym" for the title.
+fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
+    let verb = cursor.word();
+    cursor.expect_phrase(&SET_VERBS)?;
+    cursor.skip_phrase(&SET_PARTICLES);
+    skip_noun_openers(cursor);
+    if matches!(verb, "set" | "create" | "add" | "make" | "setup") && cursor.is_at(&WEAK_NOUNS) {
+        return Some(if cursor.take_word() == "timer" {
+            Reminder::Alarm
+        } else {
+            Reminder::Notification
+        });
+    }
+    if let Some(reminder) = get_noun_reminder(cursor.word()) {
+        let is_clock_setting = verb == "set" && cursor.step_forward().word() == "clock";
+        (is_clock_setting || is_request_noun(*cursor)).then_some(())?;
+        skip_noun(cursor);
+        return Some(reminder);
+    }
+    let noun = cursor
+        .iter_sentence(MAX_MODIFIER_COUNT + 1)
+        .take_while(|word| {
+            !word.is_at_break()
+                && !PREPOSITIONS.contains(word.word())
+                && !DETERMINERS.contains(word.word())
+                && word.word() != "and"
+                && !SET_VERBS.contains(word.word())
+        })
+        .find(|word| get_noun_reminder(word.word()).is_some())?;
+    is_request_noun(noun).then(|| get_noun_reminder(noun.word()))?
+}
+
+fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
+    cursor.skip_word(&["with", "as"]);
+    skip_noun_openers(cursor);
+    let reminder = get_noun_reminder(cursor.word()).filter(|_| is_request_noun(*cursor))?;
+    skip_noun(cursor);
+    Some(reminder)
+}
+
+fn skip_noun_openers(cursor: &mut Cursor) {
+    for _ in 0..3 {
+        if !cursor.skip_phrase(&NOUN_OPENERS) {
+            break;
+        }
+    }
+}
+
+fn skip_noun(cursor: &mut Cursor) {
+    cursor.take_word();
+    while cursor
+        .try_parse(|cursor| {
+            cursor
+                .expect_phrase(&NOUN_CLOSERS)
+                .filter(|()| is_closer_complete(*cursor))
+        })
+        .is_some()
+    {}
+}
+
+/// "to ring" is part of the request in "an alarm to ring at 6", but not in "an alarm to ring the bank".
+fn is_closer_complete(cursor: Cursor) -> bool {
+    !matches!(cursor.previous_word(), "ring" | "sound" | "set" | "up")
+        || is_at_phrase_end(cursor) && !DETERMINERS.contains(cursor.word())
+}
+
+fn get_noun_reminder(word: &str) -> Option<Reminder> {
+    if ALARM_NOUNS.contains(word) {
+        Some(Reminder::Alarm)
+    } else {
+        NOTIFICATION_NOUNS
+            .contains(word)
+            .then_some(Reminder::Notification)
+    }
+}
+
+/// False if the noun at `cursor` is a device or the object of a task: "test the smoke alarm".
+fn is_request_noun(cursor: Cursor) -> bool {
+    let is_alarm = ALARM_NOUNS.contains(cursor.word());
+    if is_alarm && DEVICE_MODIFIERS.contains(cursor.previous_word())
+        || DEVICE_NOUNS.contains(cursor.step_forward().word())
+    {
+        return false;
+    }
+    let earlier_words =
+        std::iter::successors(cursor.step_back(), |word| word.step_back()).take(MAX_MODIFIER_COUNT);
+    let mut has_determiner = false;
+    for earlier in earlier_words {
+        let word = earlier.word();
+        if earlier.is_at_break()
+            || matches!(word, "with" | "as" | "and" | "me" | "please")
+            || earlier.is_at(&SET_VERBS)
+        {
+            return true;
+        }
+        if has_determiner
+            && (ACTION_VERBS.contains(word)
+                || matches!(
+                    word,
+                    "about" | "off" | "test" | "snooze" | "disable" | "silence"
+                ))
+            || matches!(
+                word,
+                "buy" | "cancel" | "delete" | "remove" | "fix" | "off" | "no" | "without"
+            )
+        {
+            return false;
+        }
+        has_determiner |= DETERMINERS.contains(word);
+    }
+    true
+}

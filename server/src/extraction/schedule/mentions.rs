@@ -1,0 +1,174 @@
+//! Joins adjacent date and time words into one mention, and judges it by the words around it.
+
+use std::ops::Range;
+
+use super::alternatives::{parse_alternatives, skip_repetition_marker};
+use super::components::{SCHEDULE_PREPOSITIONS, parse_component};
+use super::recurrence::is_recurrence_word;
+use super::{Day, Schedule};
+use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::{
+    DETERMINERS, PREPOSITIONS, is_at_name, is_at_phrase_end, is_verb,
+};
+
+/// Bounds the work for a note that repeats one date.
+const MAX_COMPONENT_COUNT: usize = 8;
+
+phrase_set!(
+    /// Words after which a date is in the past or part of another phrase.
+    BLOCKING_WORDS = "last|past|since|not|except|of|about|from|after|than|$|£|€|#"
+);
+
+/// What the words before a mention say about it.
+#[derive(Clone, Copy, Default)]
+pub struct Context {
+    /// Directly after "set an alarm" or "remind me".
+    pub follows_request: bool,
+    /// The sentence asks for an alarm.
+    pub has_alarm_request: bool,
+    /// No word of a title precedes it in its clause.
+    pub is_clause_start: bool,
+    /// It replaces or adds to a time, so a bare number is an hour.
+    pub follows_time: bool,
+}
+
+/// How surely a mention gives the time of the task, as opposed to something that the task is about.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Certainty {
+    /// "prepare Monday's agenda"
+    Attributive,
+    /// "book a table for Friday"
+    Incidental,
+    /// "book a table on Friday"
+    Stated,
+    /// "remind me on Friday"
+    Requested,
+}
+
+#[derive(Debug)]
+pub struct Mention {
+    pub schedule: Schedule,
+    /// Further occurrences: the "8pm" of "at 8am and 8pm".
+    pub alternatives: Vec<Schedule>,
+    pub certainty: Certainty,
+    /// Offsets of the tokens that stay in the title, such as "every Tuesday".
+    pub kept_tokens: Range<usize>,
+}
+
+pub fn parse_mention(cursor: &mut Cursor, context: Context) -> Option<Mention> {
+    let start = *cursor;
+    let (mut schedule, mut kept_tokens) = parse_components(cursor, context)?;
+    let certainty = judge_certainty(start, *cursor, &schedule, context)?;
+    if matches!(start.word(), "to" | "until") && certainty == Certainty::Incidental {
+        kept_tokens = 0..start.slice_to(*cursor).len();
+    }
+    let alternatives = parse_alternatives(cursor, &mut schedule, context);
+    Some(Mention {
+        schedule,
+        alternatives,
+        certainty,
+        kept_tokens,
+    })
+}
+
+/// Parses adjacent components that fit together. Also returns the token offsets of any recurrence.
+pub fn parse_components(cursor: &mut Cursor, context: Context) -> Option<(Schedule, Range<usize>)> {
+    let start = *cursor;
+    let mut schedule: Option<Schedule> = None;
+    let mut kept_tokens = 0..0;
+    for _ in 0..MAX_COMPONENT_COUNT {
+        let mut next = *cursor;
+        if schedule.is_some() {
+            next.skip_word(&["um", "uh"]);
+            skip_repetition_marker(&mut next);
+        }
+        let component_start = next;
+        let Some(component) = next.try_parse(|next| parse_component(next, schedule, context))
+        else {
+            break;
+        };
+        let Some(merged) = schedule.map_or(Some(component), |earlier| {
+            merge_adjacent(earlier, component)
+        }) else {
+            break;
+        };
+        if component_start
+            .slice_to(next)
+            .iter()
+            .any(|token| is_recurrence_word(&token.word))
+        {
+            let kept_start = if kept_tokens.is_empty() {
+                start.slice_to(component_start).len()
+            } else {
+                kept_tokens.start
+            };
+            kept_tokens = kept_start..start.slice_to(next).len();
+        }
+        (schedule, *cursor) = (Some(merged), next);
+    }
+    Some((schedule?, kept_tokens))
+}
+
+/// Like [`Schedule::merge`], and also reads "tomorrow Friday the 5th" as one day.
+fn merge_adjacent(earlier: Schedule, later: Schedule) -> Option<Schedule> {
+    let is_restated = matches!(
+        (earlier.day, later.day),
+        (
+            Some(Day::FromToday {
+                months: 0,
+                days: 0 | 1
+            }),
+            Some(Day::InMonth { .. })
+        )
+    );
+    earlier.merge(if is_restated {
+        Schedule { day: None, ..later }
+    } else {
+        later
+    })
+}
+
+fn judge_certainty(
+    start: Cursor,
+    end: Cursor,
+    schedule: &Schedule,
+    context: Context,
+) -> Option<Certainty> {
+    if context.follows_request {
+        return Some(Certainty::Requested);
+    }
+    let has_preposition = start.is_at(&SCHEDULE_PREPOSITIONS);
+    let previous_word = if has_preposition {
+        start.word()
+    } else {
+        start.previous_word()
+    };
+    let is_object = !context.is_clause_start
+        && (previous_word == "for"
+            || !has_preposition
+                && (is_verb(previous_word)
+                    || DETERMINERS.contains(previous_word)
+                    || PREPOSITIONS.contains(previous_word)));
+    if is_object && end.step_back()?.is_capitalized() && is_at_name(end) {
+        return None;
+    }
+    if !has_preposition && BLOCKING_WORDS.contains(previous_word) && !context.is_clause_start {
+        return None;
+    }
+    let is_possessive = end.previous_word().ends_with("'s") && !end.is_at_break();
+    let follows_determiner =
+        !has_preposition && DETERMINERS.contains(previous_word) && !is_at_phrase_end(end);
+    Some(
+        match (
+            is_possessive || follows_determiner,
+            schedule.has_exact_time(),
+        ) {
+            (true, false) => Certainty::Attributive,
+            (true, true) => Certainty::Incidental,
+            _ if matches!(previous_word, "for" | "to" | "until") && !context.is_clause_start => {
+                Certainty::Incidental
+            }
+            _ => Certainty::Stated,
+        },
+    )
+}

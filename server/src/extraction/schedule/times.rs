@@ -1,0 +1,115 @@
+//! Decides whether a number is a time of day, and parses time ranges and day parts.
+
+use super::clock_forms::{ClockForm, Evidence, parse_clock_form, parse_hour_then_minutes};
+use super::dates::parse_day;
+use super::{Clock, DayPart, NOON};
+use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::{EVENT_NOUNS, is_at_phrase_end};
+
+phrase_set!(
+    APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe|um|uh"
+);
+phrase_set!(TIME_SUFFIXES = "sharp|ish|exactly, or so, on the dot, at the latest");
+phrase_set!(
+    DAY_PART_OPENERS = "first thing? in the early|late?, early|late|later|sometime? in|during the early|late?, at|by|before, in"
+);
+phrase_set!(FIRST_THING = "first thing");
+phrase_set!(
+    /// Words after which digits with a colon are a reference or a ratio.
+    REFERENCE_WORDS = "chapter|verse|psalm|psalms|genesis|exodus|proverbs|romans|corinthians|isaiah|ratio|scale|score|aspect|version"
+);
+
+/// Parses a time or a time range, whose form has at least the `required` evidence.
+pub fn parse_time(cursor: &mut Cursor, required: Evidence) -> Option<Clock> {
+    let previous_word = cursor.previous_word();
+    if required <= Evidence::HourAndMinute {
+        cursor.skip_phrase(&APPROXIMATIONS);
+    }
+    let is_range_announced = matches!(previous_word, "from" | "between");
+    let form = if is_range_announced {
+        cursor.try_parse(parse_hour_then_minutes)
+    } else {
+        None
+    };
+    let mut form = form.or_else(|| parse_clock_form(cursor))?;
+    if let Some(end) =
+        cursor.try_parse(|cursor| parse_range_end(cursor, previous_word == "between"))
+    {
+        form.clock = infer_range_start(form.clock, end.clock);
+        form.evidence = form.evidence.max(end.evidence);
+        if is_range_announced {
+            form.evidence = form.evidence.max(Evidence::HourAndMinute);
+        }
+    }
+    let is_qualified = cursor.skip_phrase(&TIME_SUFFIXES)
+        || cursor
+            .peek(|cursor| parse_day_part(cursor, false))
+            .is_some();
+    let is_time = match form.evidence {
+        Evidence::Conclusive => true,
+        Evidence::Colon => {
+            required < Evidence::Colon
+                || is_round(form.clock) && !REFERENCE_WORDS.contains(previous_word)
+        }
+        _ if is_qualified => required < Evidence::Colon || cursor.word() == "in",
+        Evidence::HourAndMinute
+            if is_before_day(*cursor)
+                && is_round(form.clock)
+                && !matches!(previous_word, "$" | "£" | "€") =>
+        {
+            true
+        }
+        evidence => {
+            evidence >= required
+                && (is_at_phrase_end(*cursor)
+                    || is_before_day(*cursor)
+                    || previous_word == "at" && cursor.is_at(&EVENT_NOUNS))
+        }
+    };
+    is_time.then_some(form.clock)
+}
+
+fn is_before_day(cursor: Cursor) -> bool {
+    cursor.peek(|cursor| parse_day(cursor, false)).is_some()
+}
+
+/// "10:15" is a time on its own; "3:16" needs a preposition.
+fn is_round(clock: Clock) -> bool {
+    !matches!(clock, Clock::TwelveHour(minutes) if minutes % 5 != 0)
+}
+
+fn parse_range_end(cursor: &mut Cursor, is_after_between: bool) -> Option<ClockForm> {
+    if !(is_after_between && cursor.skip_word(&["and"])) {
+        cursor.expect_word(&["to", "-", "until", "through"])?;
+    }
+    parse_clock_form(cursor)
+        .filter(|end| end.evidence >= Evidence::Colon || is_at_phrase_end(*cursor))
+}
+
+/// Reads the "11" of "11 to 1pm" as the last 11 o'clock before the end.
+fn infer_range_start(start: Clock, end: Clock) -> Clock {
+    match (start, end) {
+        (Clock::TwelveHour(start), Clock::Exact(end)) if start + NOON <= end || start > end => {
+            Clock::Exact(start + NOON)
+        }
+        (Clock::TwelveHour(start), Clock::Exact(_)) => Clock::Exact(start),
+        _ => start,
+    }
+}
+
+/// Parses "in the morning", and a bare "morning" if `is_expected`, as it is after "tomorrow".
+pub fn parse_day_part(cursor: &mut Cursor, is_expected: bool) -> Option<DayPart> {
+    let day_part = cursor.try_parse(|cursor| {
+        let is_announced = cursor.skip_phrase(&DAY_PART_OPENERS);
+        cursor.skip_word(&["early", "late", "mid"]);
+        let day_part = DayPart::from_word(cursor.take_word())?;
+        (is_expected || is_announced && is_at_phrase_end(*cursor)).then_some(day_part)
+    });
+    day_part.or_else(|| {
+        cursor.try_parse(|cursor| {
+            cursor.expect_phrase(&FIRST_THING)?;
+            let is_timing = is_expected || cursor.word() == "on" || is_before_day(*cursor);
+            is_timing.then_some(DayPart::Morning)
+        })
+    })
+}

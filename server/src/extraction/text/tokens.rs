@@ -1,0 +1,249 @@
+//! Splits text into tokens that keep their source text beside a normalized word.
+
+use std::borrow::Cow;
+
+use super::list_markers::{replace_inline_numbering, strip_bullet};
+use super::numbers::is_number_word;
+use super::phrase_set;
+use super::spelling::normalize_word;
+use crate::extraction::vocabulary::can_open_sentence;
+
+/// Longer runs, in bytes, become several tokens, which keeps tokenizing linear.
+const MAX_WORD_LENGTH: usize = 64;
+
+phrase_set!(
+    /// Abbreviations whose period never ends a sentence.
+    TITLE_ABBREVIATIONS = "dr|mr|mrs|ms|prof|rev|mt|vs|approx|e.g|i.e"
+);
+phrase_set!(
+    /// Abbreviations whose period ends a sentence only before a capital letter.
+    ABBREVIATIONS = "am|pm|st|ave|rd|appt|apt|dept|etc|inc|jr|sr|min|mins|hr|hrs|oz|lb|lbs,
+    mon|tue|tues|wed|thu|thur|thurs|fri|sat|sun, jan|feb|mar|apr|jun|jul|aug|sep|sept|oct|nov|dec"
+);
+phrase_set!(
+    /// Words that are separate tokens even when typed directly after digits, as in "5pm".
+    NUMBER_SUFFIXES = "am|pm|o'clock|ish|noon|hr|hrs|hour|hours|min|mins|minute|minutes|days|weeks,
+    jan|feb|mar|apr|may|jun|jul|aug|sep|sept|oct|nov|dec"
+);
+phrase_set!(
+    HYPHENATED_PHRASES = "to-do|to-dos|wake-up|set-up|high-priority|medium-priority|low-priority,
+    top-priority|half-past|quarter-past|quarter-to|half-hour|half-an-hour|mid-morning|mid-afternoon"
+);
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum TokenKind {
+    /// A word, a number or an address.
+    Word,
+    /// A comma, colon, ellipsis or spaced dash.
+    Pause,
+    SentenceEnd,
+    LineBreak,
+    /// Anything else, such as a quote, bracket or emoji.
+    Symbol,
+}
+
+#[derive(Debug)]
+pub struct Token<'a> {
+    /// The source text.
+    pub text: &'a str,
+    /// `text` in lowercase and standard spelling.
+    pub word: Cow<'a, str>,
+    pub kind: TokenKind,
+    pub has_space_before: bool,
+    /// Byte offset in the note of the run of non-space characters that holds this token.
+    pub offset: usize,
+}
+
+impl Token<'_> {
+    /// Reads as a comma where two lines end up in one title.
+    pub const LINE_BREAK: Self = Token {
+        text: ",",
+        word: Cow::Borrowed("\n"),
+        kind: TokenKind::LineBreak,
+        has_space_before: false,
+        offset: 0,
+    };
+
+    /// True for "Friday", false for "friday", "FRIDAY" and "I".
+    pub fn is_capitalized(&self) -> bool {
+        starts_with_capitalized_word(self.text)
+    }
+
+    pub fn ends_sentence(&self) -> bool {
+        matches!(self.kind, TokenKind::SentenceEnd | TokenKind::LineBreak)
+    }
+}
+
+pub fn tokenize(text: &str) -> Vec<Token<'_>> {
+    let mut tokens = Vec::with_capacity(text.len() / 4 + 1);
+    for line in text.split(['\n', '\r', '\u{2028}', '\u{2029}']) {
+        if !tokens.is_empty() {
+            tokens.push(Token::LINE_BREAK);
+        }
+        let fields = strip_bullet(line)
+            .split(is_space)
+            .filter(|field| !field.is_empty());
+        let mut fields = fields.peekable();
+        while let Some(field) = fields.next() {
+            let offset = field.as_ptr().addr() - text.as_ptr().addr();
+            push_field(
+                &mut tokens,
+                field,
+                offset,
+                fields.peek().copied().unwrap_or(""),
+            );
+        }
+    }
+    let starts_with_item = text.starts_with("1. ") || text.starts_with("1)");
+    replace_inline_numbering(tokens, starts_with_item)
+}
+
+pub fn is_space(character: char) -> bool {
+    character.is_whitespace()
+        || character.is_control()
+        || matches!(character, '\u{200b}' | '\u{feff}')
+}
+
+/// Appends the tokens of `field`, a run of characters with no space.
+fn push_field<'a>(tokens: &mut Vec<Token<'a>>, field: &'a str, offset: usize, next_field: &str) {
+    let mut rest = field;
+    while let Some(first) = rest.chars().next() {
+        let has_space_before = rest.len() == field.len();
+        let (mut length, kind) = if first.is_alphanumeric() {
+            (measure_word(rest, has_space_before), TokenKind::Word)
+        } else {
+            measure_punctuation(rest, first, has_space_before)
+        };
+        let word = normalize_word(&rest[..length]);
+        if &rest[length..] == "." && is_abbreviation(&rest[..length], &word, next_field) {
+            length += 1;
+        }
+        tokens.push(Token {
+            text: &rest[..length],
+            word,
+            kind,
+            has_space_before,
+            offset,
+        });
+        rest = &rest[length..];
+        if kind == TokenKind::Word
+            && rest.starts_with('-')
+            && rest[1..].starts_with(char::is_alphabetic)
+        {
+            // The hyphen of "twenty-five" stays in the source text and is no token.
+            let token = tokens.last_mut().expect("a token was pushed above");
+            let start = field.len() - rest.len() - length;
+            token.text = &field[start..=start + length];
+            rest = &rest[1..];
+        }
+    }
+}
+
+fn is_abbreviation(text: &str, word: &str, next_field: &str) -> bool {
+    let is_initial = text.len() == 1 && text.starts_with(char::is_uppercase) && word != "i";
+    if TITLE_ABBREVIATIONS.contains(word) {
+        return true;
+    }
+    if !is_initial && !ABBREVIATIONS.contains(word) {
+        return false;
+    }
+    let next_word = normalize_word(next_field.trim_end_matches(|c: char| !c.is_alphanumeric()));
+    if is_initial || word == "st" {
+        return !next_field.is_empty() && !can_open_sentence(&next_word);
+    }
+    next_field.starts_with(|c: char| c.is_lowercase() || c.is_ascii_digit())
+        || next_word.ends_with("day") && next_word != "today"
+}
+
+/// Returns the byte length of the word at the start of `text`.
+fn measure_word(text: &str, is_field_start: bool) -> usize {
+    if is_field_start && (text.contains("://") || text.starts_with("www.")) {
+        return text.trim_end_matches(['.', ',', ';', '!', '?', ')']).len();
+    }
+    let length = measure_joined_run(text);
+    let run = &text[..length];
+    let number_length = run
+        .find(|c: char| !c.is_ascii_digit() && !matches!(c, ':' | '.'))
+        .unwrap_or(0);
+    if number_length > 0
+        && NUMBER_SUFFIXES.contains(&normalize_word(
+            run[number_length..].split('-').next().unwrap_or(""),
+        ))
+    {
+        return run[..number_length].trim_end_matches(['.', ':']).len();
+    }
+    match run.split_once('-') {
+        Some((head, tail)) if is_hyphen_separating(run, head, tail) => head.len(),
+        _ => length,
+    }
+}
+
+/// Measures letters and digits with the punctuation that joins them: "don't", "7.30", "a@b.com".
+fn measure_joined_run(text: &str) -> usize {
+    let mut previous = ' ';
+    for (index, character) in text.char_indices() {
+        if index >= MAX_WORD_LENGTH {
+            return index;
+        }
+        if !character.is_alphanumeric() && !('\u{300}'..='\u{36f}').contains(&character) {
+            let rest = &text[index + character.len_utf8()..];
+            let is_joining = match character {
+                '\'' | '’' | '-' | '_' | '/' => rest.starts_with(char::is_alphanumeric),
+                '@' | '&' => previous.is_alphabetic() && rest.starts_with(char::is_alphabetic),
+                '.' => {
+                    rest.starts_with(char::is_alphanumeric) && !starts_with_capitalized_word(rest)
+                }
+                ':' | ';' => {
+                    previous.is_ascii_digit() && rest.starts_with(|c: char| c.is_ascii_digit())
+                }
+                ',' => {
+                    previous.is_ascii_digit()
+                        && rest.bytes().take(4).take_while(u8::is_ascii_digit).count() == 3
+                }
+                _ => false,
+            };
+            if !is_joining {
+                return index;
+            }
+        }
+        previous = character;
+    }
+    text.len()
+}
+
+fn starts_with_capitalized_word(text: &str) -> bool {
+    let mut characters = text.chars();
+    characters.next().is_some_and(char::is_uppercase)
+        && characters.next().is_some_and(char::is_lowercase)
+}
+
+/// True for "twenty-five", "2-4pm" and "to-do"; false for "follow-up" and "2027-01-15".
+fn is_hyphen_separating(run: &str, head: &str, tail: &str) -> bool {
+    let starts_with_digit = |text: &str| text.starts_with(|c: char| c.is_ascii_digit());
+    let (head, tail_head) = (
+        normalize_word(head),
+        normalize_word(tail.split('-').next().unwrap_or("")),
+    );
+    let is_range =
+        (starts_with_digit(&head) || matches!(&*head, "am" | "pm")) && starts_with_digit(tail);
+    is_range && !tail.contains('-')
+        || is_number_word(&head) && is_number_word(&tail_head)
+        || matches!(&*tail_head, "minute" | "hour" | "ish")
+        || HYPHENATED_PHRASES.contains(&normalize_word(run))
+}
+
+fn measure_punctuation(text: &str, first: char, has_space_before: bool) -> (usize, TokenKind) {
+    let measure_run = |characters: &[char]| text.len() - text.trim_start_matches(characters).len();
+    match first {
+        '.' if text.starts_with("..") => (measure_run(&['.']), TokenKind::Pause),
+        '.' if has_space_before && text[1..].starts_with(char::is_alphanumeric) => {
+            (1, TokenKind::Symbol)
+        }
+        '.' | '!' | '?' | ';' => (measure_run(&['.', '!', '?', ';']), TokenKind::SentenceEnd),
+        ',' | ':' | '…' | '—' => (first.len_utf8(), TokenKind::Pause),
+        '-' | '–' if has_space_before && measure_run(&['-', '–']) == text.len() => {
+            (text.len(), TokenKind::Pause)
+        }
+        _ => (first.len_utf8(), TokenKind::Symbol),
+    }
+}
