@@ -22,7 +22,7 @@ export const test = base.extend({
   /** The test fails if the page throws or logs an error. */
   page: async ({ page }, use) => {
     const errors = [];
-    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('pageerror', error => errors.push(error.stack || error.message));
     page.on('console', message => {
       const isForeign = FOREIGN_CONSOLE_ERRORS.some(pattern => pattern.test(message.text()));
       if (message.type() === 'error' && !isForeign) {
