@@ -6,7 +6,7 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::{
     accounts, app::AppState, billing, captures, focus::FocusSession, habits::Habit, password_reset,
-    plans, rate_limit, research, sync::purge_records, tasks::Task,
+    plans, rate_limit, research, sync::purge_records, tasks::Task, usage,
 };
 
 // The fields are second, minute, hour, day, month and weekday.
@@ -57,6 +57,7 @@ pub async fn purge_expired_data(state: &AppState) -> anyhow::Result<()> {
         plans::purge_plans(state).await,
         captures::purge_captures(state).await,
         research::purge_research(state).await,
+        usage::purge_usage(state).await,
         password_reset::purge_reset_codes(state).await,
         accounts::purge_expired_sessions(pool).await,
         rate_limit::purge_expired_counters(pool).await,

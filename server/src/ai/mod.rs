@@ -1,21 +1,49 @@
-//! The AI service.
+//! The one interface to transcription, extraction, ranking and research.
 
-use std::sync::Arc;
+mod backend;
+mod chat;
+mod error;
+pub(crate) mod http;
+mod model;
+mod ranking;
+mod research;
+mod retry;
+mod task_extraction;
+pub(crate) mod text;
+mod transcription;
 
+use async_trait::async_trait;
+use jiff::ZonedDateTime;
+
+use crate::extraction::ExtractedTask;
+pub use backend::create_backend;
+pub use error::AiError;
+pub use ranking::RankingCandidate;
+pub use research::{ResearchFindings, ResearchSource, ResearchSubject, SearchResult};
+pub use retry::call_with_consent;
+pub use transcription::Transcription;
+
+/// Each job makes one attempt. Call it through [`call_with_consent`].
+#[async_trait]
 pub trait AiBackend: Send + Sync {
+    /// The outside service that the consent sheet names, if any model is configured.
     fn provider_name(&self) -> Option<&str>;
-}
 
-struct BuiltInBackend;
+    async fn transcribe_audio(&self, audio: &[u8]) -> Result<Transcription, AiError>;
 
-impl AiBackend for BuiltInBackend {
-    fn provider_name(&self) -> Option<&str> {
-        None
-    }
-}
+    /// Returns the tasks of `note` in spoken order, with the date defaults applied.
+    async fn extract_tasks(
+        &self,
+        note: &str,
+        captured_at: &ZonedDateTime,
+    ) -> Result<Vec<ExtractedTask>, AiError>;
 
-pub fn create_backend(
-    _environment: &crate::config::Environment,
-) -> anyhow::Result<Arc<dyn AiBackend>> {
-    Ok(Arc::new(BuiltInBackend))
+    /// Returns a permutation of the indexes of `candidates`, highest rank first.
+    async fn rank_tasks(&self, candidates: &[RankingCandidate]) -> Result<Vec<usize>, AiError>;
+
+    async fn research_task(
+        &self,
+        subject: &ResearchSubject,
+        search_results: &[SearchResult],
+    ) -> Result<ResearchFindings, AiError>;
 }

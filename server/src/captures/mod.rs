@@ -1,19 +1,28 @@
-//! Captures and their queue.
+//! Captures: a typed note or a voice memo, and the PostgreSQL queue that turns it into tasks.
+//!
+//! A capture moves from `queued` to `processing` to `done` or `failed`. Every change of status
+//! happens under the user's row lock, in a transaction that also leases the user's next queued
+//! capture if fewer than three are processing. A queued capture therefore never waits for a poll.
 
-pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+mod completion;
+mod handlers;
+mod lease;
+mod lifecycle;
+mod memory;
+mod record;
+mod request;
+mod worker;
 
-#[derive(Default)]
-pub struct CaptureQueue {}
+pub use lifecycle::purge_captures;
+pub use memory::CaptureQueue;
+pub use record::export_user_data;
+use utoipa_actix_web::service_config::ServiceConfig;
+pub use worker::run_worker;
 
-pub async fn run_worker(_state: actix_web::web::Data<crate::app::AppState>) {}
-
-pub async fn purge_captures(_state: &crate::app::AppState) -> anyhow::Result<()> {
-    Ok(())
-}
-
-pub async fn export_user_data(
-    _state: &crate::app::AppState,
-    _user_id: uuid::Uuid,
-) -> crate::error::ApiResult<serde_json::Value> {
-    Ok(serde_json::json!([]))
+pub fn register_routes(config: &mut ServiceConfig) {
+    config
+        .app_data(request::create_multipart_config())
+        .service(handlers::create_capture)
+        .service(handlers::get_capture)
+        .service(handlers::delete_capture);
 }

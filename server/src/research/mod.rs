@@ -1,22 +1,16 @@
-//! Research on a task.
+//! Research on a task: a web search, then a plan that a model writes from the results.
 
-pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+mod handlers;
+mod repository;
+mod run;
+mod search;
 
-pub struct SearchClient;
+pub use repository::{export_user_data, purge_research};
+pub use search::SearchClient;
+use utoipa_actix_web::service_config::ServiceConfig;
 
-impl SearchClient {
-    pub fn from_environment(_environment: &crate::config::Environment) -> anyhow::Result<Self> {
-        Ok(Self)
-    }
-}
-
-pub async fn purge_research(_state: &crate::app::AppState) -> anyhow::Result<()> {
-    Ok(())
-}
-
-pub async fn export_user_data(
-    _state: &crate::app::AppState,
-    _user_id: uuid::Uuid,
-) -> crate::error::ApiResult<serde_json::Value> {
-    Ok(serde_json::json!([]))
+pub fn register_routes(config: &mut ServiceConfig) {
+    config
+        .service(handlers::create_research)
+        .service(handlers::list_research);
 }

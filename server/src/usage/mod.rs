@@ -1,10 +1,17 @@
-//! Monthly quotas.
+//! Monthly quotas, and the reservations that enforce them for captures, research and plans.
 
-pub fn register_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+mod quota;
+mod report;
+mod reservation;
 
-pub async fn export_user_data(
-    _state: &crate::app::AppState,
-    _user_id: uuid::Uuid,
-) -> crate::error::ApiResult<serde_json::Value> {
-    Ok(serde_json::json!([]))
+pub use quota::Action;
+pub use report::export_user_data;
+pub use reservation::{
+    RESERVATION_LIFETIME, Reservation, count, purge_usage, release, reserve,
+    reserve_for_locked_user,
+};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    config.service(report::get_usage);
 }

@@ -1,5 +1,6 @@
 //! Integration tests. Each starts the real server with its own PostgreSQL database.
 
+mod ai;
 mod billing;
 mod captures;
 mod feed;
