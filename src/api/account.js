@@ -1,4 +1,4 @@
-import { zUser } from './generated/schemas';
+import { zUsage, zUser } from './generated/schemas';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -9,7 +9,7 @@ export function createAccountApi(sendRequest) {
     updateAccount: data => sendRequest({ method: 'PATCH', url: '/account', data, schema: zUser }),
     // Not parsed, since a schema would drop the fields that this version of the app does not know.
     exportAccount: () => sendRequest({ url: '/account/export', timeout: EXPORT_TIMEOUT_MS }),
-    getUsage: () => sendRequest({ url: '/usage' }),
+    getUsage: () => sendRequest({ url: '/usage', schema: zUsage }),
     getFeedLink: () => sendRequest({ url: '/feed' }),
     regenerateFeedLink: () => sendRequest({ method: 'POST', url: '/feed/regenerate' }),
   };

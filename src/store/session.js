@@ -31,10 +31,12 @@ export const selectUser = state => state.session.user;
 export const selectIsSessionExpired = state =>
   selectSessionStatus(state) === 'signedOut' && selectUser(state) !== null;
 
-/** Makes a session that the server issued the current one. Another user's data is cleared. */
-export const startSession =
-  ({ token, user }) =>
+/** Signs in through api[endpointName]. The data of any other user is cleared. */
+const startSession =
+  (endpointName, credentials) =>
   async (dispatch, getState, { api, adapters }) => {
+    const timezone = adapters.clock.getTimezone();
+    const { token, user } = await api[endpointName]({ ...credentials, timezone });
     const previousUser = selectUser(getState());
     if (previousUser && previousUser.id !== user.id) {
       api.setToken(null);
@@ -47,19 +49,12 @@ export const startSession =
     dispatch(sessionStarted(user));
   };
 
-const authenticate =
-  (endpointName, credentials) =>
-  async (dispatch, getState, { api, adapters }) => {
-    const timezone = adapters.clock.getTimezone();
-    await dispatch(startSession(await api[endpointName]({ ...credentials, timezone })));
-  };
+export const signUp = ({ email, password }) => startSession('signUp', { email, password });
 
-export const signUp = ({ email, password }) => authenticate('signUp', { email, password });
-
-export const signIn = ({ email, password }) => authenticate('signIn', { email, password });
+export const signIn = ({ email, password }) => startSession('signIn', { email, password });
 
 /** @param {import('../adapters/account').PlatformCredential} credential */
-export const signInWithPlatform = credential => authenticate('signInWithPlatform', credential);
+export const signInWithPlatform = credential => startSession('signInWithPlatform', credential);
 
 /** Ends a session that the server refused, and keeps the user's data for their next sign-in. */
 export const expireSession =
