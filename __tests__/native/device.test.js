@@ -1,0 +1,92 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppRegistry, AppState } from 'react-native';
+import { createBackgroundTask as createAndroidTask } from '../../src/native/backgroundTask.android';
+import { createBackgroundTask as createIosTask } from '../../src/native/backgroundTask.ios';
+import { createClockAndDevice } from '../../src/native/clock';
+import { createLifecycle } from '../../src/native/lifecycle.ios';
+import { createNetworkStatus } from '../../src/native/networkStatus';
+import { convertFromPickerDate, convertToPickerDate } from '../../src/native/pickerValues';
+import { emitNativeEvent, mockNativeModule } from './support/nativeModules';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: jest.fn(),
+  configure: jest.fn(),
+}));
+
+test('clock subscribers hear of a new time zone after the Hermes cache is reset', async () => {
+  const steps = [];
+  let timezone = 'America/New_York';
+  mockNativeModule('VoiceDoDevice', { getClockSettings: () => ({ timezone }) });
+  mockNativeModule('VoiceDoTimezoneCache', {
+    resetCache: () => Promise.resolve().then(() => steps.push('reset')),
+  });
+  const { clock } = createClockAndDevice();
+  clock.subscribe(() => steps.push(clock.getTimezone()));
+
+  timezone = 'Europe/Lisbon';
+  await emitNativeEvent('VoiceDoClockChanged');
+
+  expect(steps).toEqual(['reset', 'Europe/Lisbon']);
+});
+
+test('a system dialog on iOS is not a lifecycle change', () => {
+  const listener = jest.fn();
+  createLifecycle().subscribe(listener);
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+
+  ['inactive', 'active', 'inactive', 'background', 'active'].forEach(state => emitState(state));
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('an unknown connection state counts as online', () => {
+  const listener = jest.fn();
+  createNetworkStatus().subscribe(listener);
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+
+  [null, false, true, true].forEach(isConnected => emitState({ isConnected }));
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('iOS background time ends when the work fails', async () => {
+  const { beginTask, endTask } = mockNativeModule('VoiceDoBackgroundTask', {
+    beginTask: jest.fn(),
+    endTask: jest.fn(),
+  });
+
+  await expect(
+    createIosTask().run(() => Promise.reject(new Error('upload failed'))),
+  ).rejects.toThrow('upload failed');
+
+  expect(endTask).toHaveBeenCalledWith(beginTask.mock.lastCall[0]);
+});
+
+test('the Android headless task lasts until the work ends', async () => {
+  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  const steps = [];
+  let headlessTask;
+  mockNativeModule('VoiceDoBackgroundTask', {
+    async startHeadlessTask(taskKey) {
+      const [, provideTask] = registerTask.mock.calls.find(([key]) => key === taskKey);
+      headlessTask = provideTask()().then(() => steps.push('task ended'));
+    },
+  });
+
+  await createAndroidTask().run(() =>
+    new Promise(setImmediate).then(() => steps.push('work ended')),
+  );
+  await headlessTask;
+
+  expect(steps).toEqual(['work ended', 'task ended']);
+});
+
+test.each([
+  ['date', '2027-03-14'],
+  ['date', '2027-12-31'],
+  ['time', '00:00'],
+  ['time', '02:30'],
+  ['time', '23:59'],
+])('the %s %s survives the system picker', (mode, value) => {
+  expect(convertFromPickerDate(mode, convertToPickerDate(mode, value))).toBe(value);
+});
