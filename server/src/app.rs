@@ -3,12 +3,22 @@
 use std::{
     net::{SocketAddr, TcpListener},
     sync::Arc,
+    time::Duration,
 };
 
-use actix_web::{App, HttpRequest, HttpServer, dev::Server, middleware::Compress, web::Data};
+use actix_web::{
+    App, HttpRequest, HttpServer,
+    dev::Server,
+    http::header,
+    middleware::{Compress, DefaultHeaders, from_fn},
+    web::Data,
+};
 use anyhow::Context;
 use ipnet::IpNet;
-use sqlx::{PgPool, postgres::PgPoolOptions};
+use sqlx::{
+    Connection, PgPool,
+    postgres::{PgListener, PgPoolOptions},
+};
 use tokio::task::JoinSet;
 use utoipa_actix_web::AppExt;
 
@@ -16,9 +26,13 @@ use crate::{
     accounts::{PasswordHasher, SessionKeys},
     ai, billing, captures,
     config::{Config, Environment},
-    events::EventBus,
-    identity, mail, password_reset, research, routes,
+    events::{self, EventBus},
+    identity, mail, password_reset, request_log, research, routes,
 };
+
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(30);
+/// A pooled connection that was idle for longer is tested before use.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
 
 pub struct AppState {
     pub pool: PgPool,
@@ -50,6 +64,7 @@ pub struct Application {
     pub address: SocketAddr,
     pub state: Data<AppState>,
     server: Server,
+    event_listener: PgListener,
 }
 
 impl Application {
@@ -79,17 +94,24 @@ impl Application {
             mailer: mail::Mailer::from_environment(environment)?,
             reset_code_hasher: password_reset::ResetCodeHasher::new(&config.session_secret)?,
         });
+        let event_listener = events::connect_listener(&state.pool).await?;
         let server = create_server(state.clone(), listener)?;
         Ok(Self {
             address,
             state,
             server,
+            event_listener,
         })
     }
 
     /// Serves until `shutdown` completes, then finishes the requests in progress.
     pub async fn run_until(self, shutdown: impl Future<Output = ()>) -> anyhow::Result<()> {
         let mut background_tasks = JoinSet::new();
+        background_tasks.spawn(events::run_notifier(self.state.clone()));
+        background_tasks.spawn(events::run_listener(
+            self.state.clone(),
+            self.event_listener,
+        ));
         background_tasks.spawn(captures::run_worker(self.state.clone()));
 
         let server_handle = self.server.handle();
@@ -98,14 +120,28 @@ impl Application {
             result = &mut server => return Ok(result??),
             () = shutdown => {}
         }
-        server_handle.stop(true).await;
-        Ok(server.await??)
+        let stopping = server_handle.stop(true);
+        // An open socket would otherwise hold the server until SHUTDOWN_TIMEOUT.
+        self.state.events.disconnect_all();
+        stopping.await;
+        server.await??;
+        background_tasks.shutdown().await;
+        events::flush_outbox(&self.state).await
     }
 }
 
 async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
         .max_connections(config.database_pool_size)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect(&config.database_url)
         .await
         .context("cannot connect to DATABASE_URL")?;
@@ -124,6 +160,18 @@ fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Resul
             .configure(routes::register_routes)
             .into_app()
             .wrap(Compress::default())
+            // Keeps users' data out of proxies and out of the phone's HTTP cache.
+            .wrap(
+                DefaultHeaders::new()
+                    .add((header::CACHE_CONTROL, "no-store"))
+                    .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff")),
+            )
+            .wrap(from_fn(request_log::log_request))
     });
-    Ok(server.disable_signals().listen(listener)?.run())
+    Ok(server
+        .disable_signals()
+        .shutdown_timeout(SHUTDOWN_TIMEOUT.as_secs())
+        .tcp_nodelay(true)
+        .listen(listener)?
+        .run())
 }

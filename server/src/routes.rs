@@ -15,13 +15,14 @@ use crate::{
     app::AppState,
     billing, captures,
     error::{ApiError, ApiResult, ErrorBody},
-    extract, feed, identity, password_reset, plans, research, sync, usage,
+    extract, feed, identity, password_reset, plans, research, sync, usage, websocket,
 };
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config
         .app_data(extract::create_path_config())
         .service(check_health)
+        .service(websocket::open_socket)
         .configure(accounts::register_routes)
         .configure(identity::register_routes)
         .configure(password_reset::register_routes)

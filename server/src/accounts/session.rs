@@ -37,12 +37,6 @@ impl Session {
         .await
     }
 
-    pub async fn authenticate(state: &AppState, token: &str) -> ApiResult<Self> {
-        let session = state.session_keys.decode_token(token)?;
-        session.renew(&state.pool).await?;
-        Ok(session)
-    }
-
     /// Returns a 401 error if the session has ended. Extends its expiry at most once a day.
     pub async fn renew(self, pool: &PgPool) -> ApiResult<()> {
         let is_renewal_due = sqlx::query_scalar!(
@@ -83,7 +77,10 @@ impl FromRequest for Session {
         let request = request.clone();
         Box::pin(async move {
             let token = get_bearer_token(&request).ok_or_else(ApiError::unauthorized)?;
-            Self::authenticate(AppState::from_request(&request), token).await
+            let state = AppState::from_request(&request);
+            let session = state.session_keys.decode_token(token)?;
+            session.renew(&state.pool).await?;
+            Ok(session)
         })
     }
 }
@@ -135,7 +132,8 @@ impl SessionKeys {
         )?)
     }
 
-    fn decode_token(&self, token: &str) -> ApiResult<Session> {
+    /// Checks only the signature. `Session::renew` checks that the session still exists.
+    pub fn decode_token(&self, token: &str) -> ApiResult<Session> {
         jsonwebtoken::decode(token, &self.decoding_key, &self.validation)
             .map(|token| token.claims)
             .map_err(|_| ApiError::unauthorized())

@@ -1,9 +1,22 @@
 //! Signals to a user's connected devices that something changed. They carry no data.
+//!
+//! `publish` only adds to an outbox. `relay` sends the outbox through PostgreSQL's `NOTIFY`,
+//! and every replica, this one included, delivers what it hears to its own sockets.
 
-use std::{collections::HashSet, sync::Mutex};
+mod relay;
 
+use std::{
+    collections::{HashMap, HashSet},
+    sync::{Arc, Mutex, MutexGuard, PoisonError},
+};
+
+pub use relay::{connect_listener, flush_outbox, run_listener, run_notifier};
 use serde::{Deserialize, Serialize};
+use tokio::sync::{Notify, broadcast, watch};
 use uuid::Uuid;
+
+/// A subscriber that falls this many events behind is disconnected.
+const CHANNEL_CAPACITY: usize = 64;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
@@ -19,25 +32,105 @@ pub enum Topic {
     Usage,
 }
 
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum Event {
+    Changed(Topic),
+    /// At least one of the user's sessions has ended.
+    SessionEnded,
+}
+
+type Channels = Arc<Mutex<HashMap<Uuid, broadcast::Sender<Event>>>>;
+
 #[derive(Default)]
 pub struct EventBus {
-    outbox: Mutex<HashSet<(Uuid, Option<Topic>)>>,
+    /// A set, so that equal events coalesce while they wait.
+    outbox: Mutex<HashSet<(Uuid, Event)>>,
+    outbox_signal: Notify,
+    channels: Channels,
+    disconnect_sender: watch::Sender<()>,
 }
 
 impl EventBus {
     /// Tells the user's devices to fetch `topic`. Call it after the commit.
     pub fn publish(&self, user_id: Uuid, topic: Topic) {
-        self.outbox
-            .lock()
-            .expect("outbox lock")
-            .insert((user_id, Some(topic)));
+        self.enqueue([(user_id, Event::Changed(topic))]);
     }
 
     /// Closes the user's sockets whose session no longer exists. Call it after the commit.
     pub fn publish_session_end(&self, user_id: Uuid) {
-        self.outbox
-            .lock()
-            .expect("outbox lock")
-            .insert((user_id, None));
+        self.enqueue([(user_id, Event::SessionEnded)]);
     }
+
+    pub fn subscribe(&self, user_id: Uuid) -> Subscription {
+        let receiver = lock(&self.channels)
+            .entry(user_id)
+            .or_insert_with(|| broadcast::Sender::new(CHANNEL_CAPACITY))
+            .subscribe();
+        Subscription {
+            receiver,
+            _cleanup: ChannelCleanup {
+                user_id,
+                channels: Arc::clone(&self.channels),
+            },
+        }
+    }
+
+    /// Makes all of this replica's sockets reconnect, after which their devices fetch everything.
+    pub fn disconnect_all(&self) {
+        self.disconnect_sender.send_replace(());
+    }
+
+    /// The receiver changes at the next `disconnect_all`.
+    pub fn watch_disconnect(&self) -> watch::Receiver<()> {
+        self.disconnect_sender.subscribe()
+    }
+
+    fn enqueue(&self, events: impl IntoIterator<Item = (Uuid, Event)>) {
+        lock(&self.outbox).extend(events);
+        self.outbox_signal.notify_one();
+    }
+
+    fn deliver(&self, user_id: Uuid, event: Event) {
+        if let Some(sender) = lock(&self.channels).get(&user_id) {
+            // Sending fails only when the last subscriber has just left.
+            sender.send(event).ok();
+        }
+    }
+}
+
+/// One socket's view of a user's events.
+pub struct Subscription {
+    // Fields drop in order, so the cleanup no longer counts this receiver.
+    receiver: broadcast::Receiver<Event>,
+    _cleanup: ChannelCleanup,
+}
+
+impl Subscription {
+    /// Returns `None` if the subscriber has missed events.
+    pub async fn receive_event(&mut self) -> Option<Event> {
+        self.receiver.recv().await.ok()
+    }
+}
+
+/// Removes a user's channel when its last subscription drops.
+struct ChannelCleanup {
+    user_id: Uuid,
+    channels: Channels,
+}
+
+impl Drop for ChannelCleanup {
+    fn drop(&mut self) {
+        let mut channels = lock(&self.channels);
+        if channels
+            .get(&self.user_id)
+            .is_some_and(|sender| sender.receiver_count() == 0)
+        {
+            channels.remove(&self.user_id);
+        }
+    }
+}
+
+/// Each critical section is a single map operation, so a poisoned lock holds consistent data.
+fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
+    mutex.lock().unwrap_or_else(PoisonError::into_inner)
 }

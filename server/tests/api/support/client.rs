@@ -117,6 +117,14 @@ pub struct TestUser {
 }
 
 impl TestUser {
+    /// Returns a client that sends this user's token to another replica.
+    pub fn connect_to(&self, replica: &super::TestApp) -> TestClient {
+        TestClient {
+            token: self.token.clone(),
+            ..replica.client.clone()
+        }
+    }
+
     /// Reads a `{ token, user }` response body.
     pub fn from_sign_in(client: &TestClient, body: &Value) -> Self {
         Self {

@@ -5,7 +5,7 @@ use url::Url;
 use uuid::Uuid;
 
 pub struct TestDatabase {
-    pub url: Url,
+    url: Url,
     name: String,
 }
 
@@ -16,6 +16,16 @@ impl TestDatabase {
         let mut url = get_admin_url();
         url.set_path(&name);
         Self { url, name }
+    }
+
+    /// Returns the variables that start a server on this database and on a free port.
+    pub fn list_server_variables(&self) -> [(&str, &str); 4] {
+        [
+            ("DATABASE_URL", self.url.as_str()),
+            ("DATABASE_POOL_SIZE", "5"),
+            ("SESSION_SECRET", "a-test-secret-of-at-least-32-bytes"),
+            ("BIND_ADDRESS", "127.0.0.1:0"),
+        ]
     }
 }
 

@@ -3,14 +3,16 @@
 mod client;
 mod database;
 mod records;
+mod socket;
 
 use std::{sync::Arc, time::Duration};
 
 use actix_web::web::Data;
 pub use client::{TestClient, TestResponse, TestUser};
-use database::TestDatabase;
+pub use database::TestDatabase;
 pub use records::{build_focus_session, build_habit, build_habit_check, build_task};
 use serde_json::{Value, json};
+pub use socket::TestSocket;
 use sqlx::PgPool;
 use tokio::{sync::oneshot, task::JoinHandle};
 use uuid::Uuid;
@@ -42,12 +44,7 @@ impl TestApp {
     /// Starts a server with `variables` added to the required ones.
     pub async fn spawn_with(variables: &[(&str, &str)]) -> Self {
         let database = TestDatabase::create().await;
-        let default_variables = [
-            ("DATABASE_URL", database.url.as_str()),
-            ("DATABASE_POOL_SIZE", "5"),
-            ("SESSION_SECRET", "a-test-secret-of-at-least-32-bytes"),
-            ("BIND_ADDRESS", "127.0.0.1:0"),
-        ];
+        let default_variables = database.list_server_variables();
         let environment = default_variables.iter().chain(variables).copied().collect();
         Self::start(environment, Arc::new(database)).await
     }
