@@ -25,7 +25,13 @@ export async function relaunchApp(page) {
  */
 export async function launchApp(
   page,
-  { account, now = getTimestamp(MORNING_TIME), isOnline = true, initialUrl = null, ...options } = {},
+  {
+    account,
+    now = getTimestamp(MORNING_TIME),
+    isOnline = true,
+    initialUrl = null,
+    ...options
+  } = {},
 ) {
   await page.addInitScript(seedDeviceState, {
     key: DEVICE_STATE_KEY,

@@ -25,7 +25,7 @@ export function AlertsSection({ adapters: { notifier }, state }) {
     <Section
       title="Alerts"
       icon={Bell}
-      hint={`${pending.length} scheduled. Each fires, silently, when the clock reaches it.`}
+      hint={`${pending.length} scheduled. Each fires on time, silently.`}
     >
       <ItemList
         items={[...delivered, ...pending]}

@@ -20,7 +20,7 @@ function buildEvent({ title, date, start, end }, timezone) {
 
 function describeEvent(event, state) {
   const { digits, period } = formatClockTime(event.end, state);
-  const ending = event.isAllDay ? ', all day' : ` to ${digits} ${period}`;
+  const ending = event.isAllDay ? ', all day' : `–${digits} ${period}`;
   return formatDateTime(event.start, state) + ending;
 }
 

@@ -16,11 +16,7 @@ export function ClockSection({ adapters, state }) {
     ...TIMEZONES,
   ];
   return (
-    <Section
-      title="Clock"
-      icon={Clock}
-      hint="This moves the phone's clock. The server keeps real time."
-    >
+    <Section title="Clock" icon={Clock} hint="The phone's only. The server keeps real time.">
       <p className="clock">{formatDateTime(time, state)}</p>
       <div className="inline">
         {Object.entries(STEPS).map(([label, durationMs]) => (

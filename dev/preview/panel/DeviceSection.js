@@ -1,8 +1,10 @@
+import { useColorScheme } from 'react-native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Section, Select, Switch } from './controls';
 
-export function DeviceSection({ adapters, state, display, onDisplayChange, onRelaunch }) {
+export function DeviceSection({ adapters, state, isScreenSmall, onScreenSmallChange, onRelaunch }) {
   const { deviceState, lifecycle, networkStatus } = adapters;
+  const browserColorScheme = useColorScheme();
 
   function relaunchWith(changes) {
     deviceState.update(changes);
@@ -19,14 +21,10 @@ export function DeviceSection({ adapters, state, display, onDisplayChange, onRel
       />
       <Switch
         label="Dark mode"
-        isOn={display.colorScheme === 'dark'}
-        onChange={isDark => onDisplayChange({ colorScheme: isDark ? 'dark' : 'light' })}
+        isOn={(state.colorScheme ?? browserColorScheme) === 'dark'}
+        onChange={isDark => deviceState.update({ colorScheme: isDark ? 'dark' : 'light' })}
       />
-      <Switch
-        label="Small screen"
-        isOn={display.size === 'small'}
-        onChange={isSmall => onDisplayChange({ size: isSmall ? 'small' : 'regular' })}
-      />
+      <Switch label="Small screen" isOn={isScreenSmall} onChange={onScreenSmallChange} />
       <Switch
         label="24-hour time"
         isOn={state.uses24HourClock}

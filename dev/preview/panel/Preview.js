@@ -20,14 +20,20 @@ function Sections({ adapters, ...deviceProps }) {
   const props = { adapters, state: useDeviceState(adapters) };
   return (
     <div className="sections">
-      <VoiceSection {...props} />
-      <DeviceSection {...props} {...deviceProps} />
-      <ClockSection {...props} />
-      <AlertsSection {...props} />
-      <CalendarSection {...props} />
-      <PermissionsSection {...props} />
-      <StoreSection {...props} />
-      <OutboxSection {...props} />
+      <div>
+        <VoiceSection {...props} />
+        <DeviceSection {...props} {...deviceProps} />
+        <OutboxSection {...props} />
+      </div>
+      <div>
+        <ClockSection {...props} />
+        <CalendarSection {...props} />
+      </div>
+      <div>
+        <AlertsSection {...props} />
+        <PermissionsSection {...props} />
+        <StoreSection {...props} />
+      </div>
     </div>
   );
 }
@@ -52,11 +58,8 @@ function Introduction() {
 export function Preview() {
   const frame = useRef(null);
   const [adapters, setAdapters] = useState(null);
-  const [display, setDisplay] = useState(() => ({
-    size: 'regular',
-    colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
-  }));
-  const size = SCREEN_SIZES[display.size];
+  const [isScreenSmall, setScreenSmall] = useState(false);
+  const size = isScreenSmall ? SCREEN_SIZES.small : SCREEN_SIZES.regular;
   const zoom = Math.min(1, useWindowDimensions().height / (size.height + FRAME_MARGIN));
 
   return (
@@ -67,7 +70,7 @@ export function Preview() {
             ref={frame}
             title="Phone"
             src={PHONE_PATH}
-            style={{ ...size, colorScheme: display.colorScheme }}
+            style={size}
             onLoad={() => setAdapters(frame.current.contentWindow.phone?.adapters)}
           />
         </div>
@@ -77,8 +80,8 @@ export function Preview() {
         {adapters && (
           <Sections
             adapters={adapters}
-            display={display}
-            onDisplayChange={changes => setDisplay({ ...display, ...changes })}
+            isScreenSmall={isScreenSmall}
+            onScreenSmallChange={setScreenSmall}
             onRelaunch={() => frame.current.contentWindow.location.replace(PHONE_PATH)}
           />
         )}

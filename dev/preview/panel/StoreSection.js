@@ -29,7 +29,7 @@ export function StoreSection({ adapters: { billing, platformSignIn }, state }) {
     <Section
       title="Store and sign-in"
       icon={CreditCard}
-      hint="Nothing is charged, and neither Apple nor Google is contacted."
+      hint="Nothing is charged or sent to Apple or Google."
     >
       <Select
         label="Platform sign-in"

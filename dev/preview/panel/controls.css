@@ -12,6 +12,10 @@ textarea {
   font: inherit;
 }
 
+select {
+  width: 148px;
+}
+
 textarea {
   resize: vertical;
 }

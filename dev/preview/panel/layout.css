@@ -105,8 +105,9 @@ h1 {
 }
 
 .sections {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
   column-gap: 12px;
-  column-width: 280px;
 }
 
 section {
@@ -118,7 +119,6 @@ section {
   border: 1px solid var(--divider);
   border-radius: 18px;
   background: var(--surface);
-  break-inside: avoid;
 }
 
 h2 {

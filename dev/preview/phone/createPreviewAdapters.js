@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createFakeAdapters } from '../../fakes';
 import { createSampleEvents } from '../../sampleData/calendarEvents.mjs';
@@ -19,6 +20,8 @@ export function createPreviewAdapters() {
       alarms: 'undetermined',
     },
     events: createSampleEvents(),
+    // null follows the browser.
+    colorScheme: null,
     ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY)),
     isForeground: true,
     isRecording: false,
@@ -34,6 +37,8 @@ export function createPreviewAdapters() {
       JSON.stringify({ ...deviceState.get(), sharedFile: null }),
     ),
   );
+  Appearance.setColorScheme(deviceState.get().colorScheme);
+  deviceState.subscribeToKey('colorScheme', Appearance.setColorScheme);
   setInterval(notifier.fireDueAlerts, ALERT_POLL_INTERVAL_MS);
   return adapters;
 }
