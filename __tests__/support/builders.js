@@ -69,6 +69,8 @@ export function buildPlan(fields) {
     blocks: [],
     unscheduledTasks: [],
     unscheduledCount: 0,
+    outcome: 'counted',
+    acceptedAt: null,
     ...fields,
   });
 }

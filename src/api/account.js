@@ -1,4 +1,4 @@
-import { zUsage, zUser } from './generated/schemas';
+import { zFeedLink, zUsage, zUser } from './generated/schemas';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -10,7 +10,8 @@ export function createAccountApi(sendRequest) {
     // Not parsed, since a schema would drop the fields that this version of the app does not know.
     exportAccount: () => sendRequest({ url: '/account/export', timeout: EXPORT_TIMEOUT_MS }),
     getUsage: () => sendRequest({ url: '/usage', schema: zUsage }),
-    getFeedLink: () => sendRequest({ url: '/feed' }),
-    regenerateFeedLink: () => sendRequest({ method: 'POST', url: '/feed/regenerate' }),
+    getFeedLink: () => sendRequest({ url: '/feed', schema: zFeedLink }),
+    regenerateFeedLink: () =>
+      sendRequest({ method: 'POST', url: '/feed/regenerate', schema: zFeedLink }),
   };
 }

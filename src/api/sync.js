@@ -25,7 +25,7 @@ const ENDPOINTS = {
     schemas.zPageFocusSession,
     schemas.zPushResultFocusSession,
   ),
-  plans: { url: '/plans', optionalFields: [] },
+  plans: defineEndpoint('/plans', schemas.zPlan, schemas.zPagePlan, schemas.zPushResultPlan),
 };
 
 export const COLLECTIONS = Object.keys(ENDPOINTS);
