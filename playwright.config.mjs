@@ -6,6 +6,12 @@ import { getChromiumOptions } from './dev/stack/chromium.mjs';
 // The tests, the browser and the fake clock share one time zone, whatever the machine's is.
 process.env.TZ = 'America/New_York';
 
+// Reduced motion stops looping animations, which would make each capture differ.
+const SCENE_PROJECT = {
+  testMatch: '*.scenes.mjs',
+  use: { contextOptions: { reducedMotion: 'reduce' } },
+};
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.mjs',
@@ -25,7 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.mjs' },
-    { name: 'accessibility', testMatch: '*.scenes.mjs' },
-    { name: 'screenshots', testMatch: '*.scenes.mjs' },
+    { name: 'accessibility', ...SCENE_PROJECT },
+    { name: 'screenshots', ...SCENE_PROJECT },
   ],
 });
