@@ -1,8 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { nanoid } from 'nanoid';
-import { zTextCaptureRequest } from '../api/generated/schemas';
+import { zCaptureText } from '../api/generated/schemas';
 
-export const MAX_NOTE_LENGTH = zTextCaptureRequest.shape.text.maxLength;
+export const MAX_NOTE_LENGTH = zCaptureText.maxLength;
 
 /**
  * @typedef {object} LocalCapture

@@ -1,12 +1,12 @@
-import { zTask } from '../api/generated/schemas';
+import { zNotes, zTitle } from '../api/generated/schemas';
 import { getLocalNow } from '../domain/dates';
 import { compareTasks } from '../domain/taskOrder';
 import { completeScheduleChanges } from '../domain/taskSchedule';
 import { splitTaskText } from '../domain/taskText';
 import { createRecord, createRecordsSelector, selectRecord, updateRecords } from './records';
 
-export const MAX_TITLE_LENGTH = zTask.shape.title.maxLength;
-export const MAX_NOTES_LENGTH = zTask.shape.notes.unwrap().unwrap().maxLength;
+export const MAX_TITLE_LENGTH = zTitle.maxLength;
+export const MAX_NOTES_LENGTH = zNotes.maxLength;
 
 export const TASK_DEFAULTS = {
   dueDate: null,
