@@ -168,3 +168,51 @@ fn parse_transaction(transaction: &LastTransaction) -> anyhow::Result<Option<Sub
         replaced_purchase_id: None,
     }))
 }
+
+#[cfg(test)]
+mod tests {
+    use jsonwebtoken::{EncodingKey, Header};
+
+    use super::*;
+
+    fn build_transaction(original_transaction_id: &str, status: u8) -> LastTransaction {
+        let info = json!({
+            "bundleId": BUNDLE_ID,
+            "environment": "Production",
+            "originalTransactionId": original_transaction_id,
+            "productId": PRODUCT_IDS[0],
+            "expiresDate": 0,
+        });
+        let key = EncodingKey::from_secret(b"unverified").unwrap();
+        let signed_transaction_info =
+            jsonwebtoken::encode(&Header::default(), &info, &key).unwrap();
+        LastTransaction {
+            status,
+            signed_transaction_info,
+        }
+    }
+
+    fn select_purchase_id(transaction_id: &str) -> String {
+        let last_transactions = vec![
+            build_transaction("active", 1),
+            build_transaction("revoked", 5),
+        ];
+        let response = StatusResponse {
+            data: vec![SubscriptionGroup { last_transactions }],
+        };
+        select_subscription(transaction_id, response)
+            .unwrap()
+            .unwrap()
+            .purchase_id
+    }
+
+    #[test]
+    fn an_original_transaction_id_selects_its_own_subscription() {
+        assert_eq!(select_purchase_id("revoked"), "revoked");
+    }
+
+    #[test]
+    fn a_renewal_transaction_id_selects_the_active_subscription() {
+        assert_eq!(select_purchase_id("renewal"), "active");
+    }
+}

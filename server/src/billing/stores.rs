@@ -65,7 +65,32 @@ impl Stores {
                 "store_unavailable",
                 message,
             )
-            .with_cause(cause)
+            .with_cause(cause.context(format!("{store:?} lookup failed")))
         })
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn get_configuration_error(name: &str, value: &str) -> String {
+        let result = Stores::from_environment(&Environment::from_iter([(name, value)]));
+        result.err().unwrap().to_string()
+    }
+
+    #[test]
+    fn a_partly_configured_store_names_the_missing_variable() {
+        let message = get_configuration_error("APP_STORE_PRIVATE_KEY", "key");
+        assert_eq!(message, "APP_STORE_KEY_ID must be set");
+    }
+
+    #[test]
+    fn an_email_address_is_no_sandbox_account_id() {
+        let message = get_configuration_error("SANDBOX_BILLING_ACCOUNT_IDS", "user@example.com");
+        assert_eq!(
+            message,
+            "SANDBOX_BILLING_ACCOUNT_IDS must be comma-separated UUIDs"
+        );
     }
 }

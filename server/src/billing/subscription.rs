@@ -38,7 +38,6 @@ pub enum SubscriptionStatus {
     Inactive,
 }
 
-#[derive(Debug)]
 pub struct Subscription {
     pub store: Store,
     /// Constant across renewals: the original transaction id, or the Play purchase token.

@@ -54,12 +54,9 @@ impl StoreRecord {
         }
     }
 
-    pub fn into_refunded(self) -> Self {
-        Self {
-            app_store_status: 5,
-            play_state: "EXPIRED",
-            ..self
-        }
+    pub fn mark_refunded(&mut self) {
+        self.app_store_status = 5;
+        self.play_state = "EXPIRED";
     }
 
     fn build_app_store_body(&self) -> Value {

@@ -53,6 +53,13 @@ impl BillingFixture {
         self.mount_response(self.store.build_response(record)).await;
     }
 
+    /// Makes the store report the user's purchase with `change` applied.
+    async fn mount_changed_record(&self, change: impl FnOnce(&mut StoreRecord)) {
+        let mut record = self.record.clone();
+        change(&mut record);
+        self.mount_record(&record).await;
+    }
+
     async fn mount_response(&self, response: ResponseTemplate) {
         mock_stores::mount_response(&self.store_server, response).await;
     }

@@ -7,13 +7,14 @@ use super::{
     BillingFixture, get_tier,
     mock_stores::{PURCHASE_TOKEN, STORES, Store, StoreRecord},
 };
+use crate::support::TestSocket;
 
 #[tokio::test]
 async fn a_refund_takes_effect_within_a_day() {
     for store in STORES {
         let fixture = BillingFixture::spawn_subscribed(store).await;
         fixture
-            .mount_record(&fixture.record.clone().into_refunded())
+            .mount_changed_record(StoreRecord::mark_refunded)
             .await;
 
         fixture.run_job_after("1 day").await;
@@ -40,12 +41,12 @@ async fn a_renewal_extends_the_subscription() {
 async fn a_recovered_payment_makes_the_user_pro_again() {
     for store in STORES {
         let fixture = BillingFixture::spawn(store).await;
-        let on_hold = StoreRecord {
-            app_store_status: 3,
-            play_state: "ON_HOLD",
-            ..fixture.record.clone()
-        };
-        fixture.mount_record(&on_hold).await;
+        fixture
+            .mount_changed_record(|record| {
+                record.app_store_status = 3;
+                record.play_state = "ON_HOLD";
+            })
+            .await;
         fixture.verify_purchase().await.expect_status(200);
         fixture.mount_record(&fixture.record).await;
 
@@ -73,7 +74,7 @@ async fn a_failed_verification_is_retried() {
     fixture.mount_response(ResponseTemplate::new(500)).await;
     fixture.run_job_after("1 day").await;
     fixture
-        .mount_record(&fixture.record.clone().into_refunded())
+        .mount_changed_record(StoreRecord::mark_refunded)
         .await;
 
     fixture.run_job_after("15 minutes").await;
@@ -110,11 +111,9 @@ async fn a_subscription_that_is_not_due_is_not_looked_up() {
 #[tokio::test]
 async fn a_replaced_play_purchase_is_looked_up_by_the_next_run() {
     let fixture = BillingFixture::spawn_subscribed(Store::PlayStore).await;
-    let upgrade = StoreRecord {
-        linked_purchase_token: Some(PURCHASE_TOKEN),
-        ..fixture.record.clone()
-    };
-    fixture.mount_record(&upgrade).await;
+    fixture
+        .mount_changed_record(|record| record.linked_purchase_token = Some(PURCHASE_TOKEN))
+        .await;
     let purchase = Store::PlayStore.build_purchase("upgrade-token");
     fixture
         .user
@@ -122,7 +121,7 @@ async fn a_replaced_play_purchase_is_looked_up_by_the_next_run() {
         .await
         .expect_status(200);
     fixture
-        .mount_record(&fixture.record.clone().into_refunded())
+        .mount_changed_record(StoreRecord::mark_refunded)
         .await;
 
     fixture.run_job_after("1 minute").await;
@@ -146,4 +145,17 @@ async fn two_replicas_look_a_subscription_up_once() {
     .unwrap();
 
     assert_eq!(fixture.list_store_requests().await.len(), 1);
+}
+
+#[tokio::test]
+async fn a_tier_change_is_published_as_account_and_usage() {
+    let fixture = BillingFixture::spawn(Store::AppStore).await;
+    let mut socket = TestSocket::authenticate(&fixture.user).await;
+
+    fixture.verify_purchase().await.expect_status(200);
+
+    let topics = [socket.receive_json().await, socket.receive_json().await]
+        .map(|mut message| message["topic"].take());
+    assert!(topics.contains(&"account".into()));
+    assert!(topics.contains(&"usage".into()));
 }

@@ -46,11 +46,9 @@ async fn a_purchase_that_the_store_does_not_know_is_refused() {
 async fn a_purchase_of_another_product_is_refused() {
     for store in STORES {
         let fixture = BillingFixture::spawn(store).await;
-        let record = StoreRecord {
-            product_id: "app.voicedo.planner.tip",
-            ..fixture.record.clone()
-        };
-        fixture.mount_record(&record).await;
+        fixture
+            .mount_changed_record(|record| record.product_id = "app.voicedo.planner.tip")
+            .await;
 
         fixture
             .verify_purchase()
@@ -62,11 +60,9 @@ async fn a_purchase_of_another_product_is_refused() {
 #[tokio::test]
 async fn a_purchase_in_another_app_is_refused() {
     let fixture = BillingFixture::spawn(Store::AppStore).await;
-    let record = StoreRecord {
-        bundle_id: "com.example.other",
-        ..fixture.record.clone()
-    };
-    fixture.mount_record(&record).await;
+    fixture
+        .mount_changed_record(|record| record.bundle_id = "com.example.other")
+        .await;
 
     fixture
         .verify_purchase()
@@ -85,10 +81,7 @@ async fn only_the_active_and_grace_statuses_of_the_app_store_grant_pro() {
         (5, "free"),
     ] {
         fixture
-            .mount_record(&StoreRecord {
-                app_store_status,
-                ..fixture.record.clone()
-            })
+            .mount_changed_record(|record| record.app_store_status = app_store_status)
             .await;
 
         let entitlement = fixture.verify_purchase().await.expect_status(200);
@@ -111,10 +104,7 @@ async fn only_the_paid_and_grace_states_of_google_play_grant_pro() {
         ("EXPIRED", "inactive", "free"),
     ] {
         fixture
-            .mount_record(&StoreRecord {
-                play_state,
-                ..fixture.record.clone()
-            })
+            .mount_changed_record(|record| record.play_state = play_state)
             .await;
 
         let entitlement = fixture.verify_purchase().await.expect_status(200);
@@ -127,12 +117,12 @@ async fn only_the_paid_and_grace_states_of_google_play_grant_pro() {
 #[tokio::test]
 async fn a_cancelled_play_subscription_ends_at_its_expiry() {
     let fixture = BillingFixture::spawn_subscribed(Store::PlayStore).await;
-    let record = StoreRecord {
-        play_state: "CANCELED",
-        expires_at: Timestamp::now(),
-        ..fixture.record.clone()
-    };
-    fixture.mount_record(&record).await;
+    fixture
+        .mount_changed_record(|record| {
+            record.play_state = "CANCELED";
+            record.expires_at = Timestamp::now();
+        })
+        .await;
 
     assert_eq!(
         fixture.verify_purchase().await.expect_status(200)["tier"],
@@ -144,7 +134,7 @@ async fn a_cancelled_play_subscription_ends_at_its_expiry() {
 async fn a_refunded_purchase_leaves_the_tier_of_another_active_one() {
     let fixture = BillingFixture::spawn_subscribed(Store::PlayStore).await;
     fixture
-        .mount_record(&fixture.record.clone().into_refunded())
+        .mount_changed_record(StoreRecord::mark_refunded)
         .await;
 
     let purchase = Store::PlayStore.build_purchase("other-token");

@@ -3,7 +3,7 @@
 use futures_util::future::join_all;
 
 use super::{NEW_PASSWORD, ResetFixture, UNKNOWN_EMAIL, confirm_reset};
-use crate::support::{PASSWORD, TestApp, TestResponse};
+use crate::support::{PASSWORD, TestApp, TestResponse, TestSocket};
 
 /// Has seven digits, so that it never equals a random code.
 const WRONG_CODE: &str = "0000000";
@@ -56,6 +56,16 @@ async fn a_reset_ends_every_session() {
         .get("/account")
         .await
         .expect_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn a_reset_closes_open_sockets() {
+    let mut fixture = ResetFixture::spawn().await;
+    let mut socket = TestSocket::authenticate(&fixture.user).await;
+
+    reset_password(&mut fixture).await;
+
+    assert_eq!(socket.receive_close_code().await, 4401);
 }
 
 #[tokio::test]
