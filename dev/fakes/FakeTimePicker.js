@@ -2,26 +2,41 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 const ROW_HEIGHT = 44;
+const SCROLL_SETTLE_MS = 200;
 const PERIODS = ['AM', 'PM'];
 const HOURS = Array.from({ length: 12 }, (_, index) => String(index + 1));
 
 const padNumber = number => String(number).padStart(2, '0');
 
-/** A wheel whose rows are chosen by a press. The chosen row scrolls to the middle. */
+/** A wheel whose rows are chosen by a press, or by scrolling them to the middle. */
 function WheelColumn({ options, value, getLabel, onSelect, colors }) {
   const scrollView = useRef(null);
+  const settleTimer = useRef(null);
   const selectedIndex = Math.max(0, options.indexOf(value));
   const centerSelection = useCallback(() => {
     scrollView.current.scrollTo({ y: selectedIndex * ROW_HEIGHT, animated: false });
   }, [selectedIndex]);
 
-  useEffect(centerSelection, [centerSelection]);
+  useEffect(() => {
+    centerSelection();
+    return () => clearTimeout(settleTimer.current);
+  }, [centerSelection]);
+
+  // react-native-web has no event for the end of a scroll.
+  function selectWhenSettled({ nativeEvent }) {
+    const index = Math.round(nativeEvent.contentOffset.y / ROW_HEIGHT);
+    const settle = index === selectedIndex ? centerSelection : () => onSelect(options[index]);
+    clearTimeout(settleTimer.current);
+    settleTimer.current = setTimeout(settle, SCROLL_SETTLE_MS);
+  }
 
   return (
     <ScrollView
       ref={scrollView}
       role="radiogroup"
       onLayout={centerSelection}
+      onScroll={selectWhenSettled}
+      scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
       style={styles.column}
       contentContainerStyle={styles.columnContent}
@@ -32,7 +47,10 @@ function WheelColumn({ options, value, getLabel, onSelect, colors }) {
           role="radio"
           aria-label={getLabel(option)}
           aria-checked={option === value}
-          onPress={() => onSelect(option)}
+          onPress={() => {
+            clearTimeout(settleTimer.current);
+            onSelect(option);
+          }}
           style={styles.row}
         >
           <Text

@@ -33,7 +33,7 @@ export function PermissionsSection({ adapters, state }) {
         />
       ))}
       <Select
-        label="When the app asks"
+        label="Answer prompts"
         options={{ granted: 'Allow', denied: 'Deny' }}
         value={state.promptAnswer}
         onChange={permissions.setPromptAnswer}

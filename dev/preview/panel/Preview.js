@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { DEMO_LOGIN } from '../../sampleData/demoLogin.mjs';
 import { PHONE_PATH } from '../paths.mjs';
 import { SCREEN_SIZES } from '../screenSizes.mjs';
@@ -12,9 +11,6 @@ import { OutboxSection } from './OutboxSection';
 import { PermissionsSection } from './PermissionsSection';
 import { StoreSection } from './StoreSection';
 import { VoiceSection } from './VoiceSection';
-
-/** The height that the bezel and the page's margins add to the screen. */
-const FRAME_MARGIN = 64;
 
 function Sections({ adapters, ...deviceProps }) {
   const props = { adapters, state: useDeviceState(adapters) };
@@ -60,20 +56,17 @@ export function Preview() {
   const [adapters, setAdapters] = useState(null);
   const [isScreenSmall, setScreenSmall] = useState(false);
   const size = isScreenSmall ? SCREEN_SIZES.small : SCREEN_SIZES.regular;
-  const zoom = Math.min(1, useWindowDimensions().height / (size.height + FRAME_MARGIN));
 
   return (
     <main>
-      <div className="stage" style={{ width: (size.width + FRAME_MARGIN) * zoom }}>
-        <div className="bezel" style={{ scale: String(zoom) }}>
-          <iframe
-            ref={frame}
-            title="Phone"
-            src={PHONE_PATH}
-            style={size}
-            onLoad={() => setAdapters(frame.current.contentWindow.phone?.adapters)}
-          />
-        </div>
+      <div className="bezel">
+        <iframe
+          ref={frame}
+          title="Phone"
+          src={PHONE_PATH}
+          style={size}
+          onLoad={() => setAdapters(frame.current.contentWindow.phone?.adapters)}
+        />
       </div>
       <div className="panel">
         <Introduction />

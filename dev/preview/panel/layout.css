@@ -36,23 +36,19 @@ main {
   padding-left: 16px;
 }
 
-.stage {
-  position: relative;
-  flex: none;
-}
-
 .bezel {
-  position: absolute;
-  top: 50%;
-  left: 50%;
-  translate: -50% -50%;
+  flex: none;
+  align-self: center;
+  margin: 12px;
   padding: 11px;
   border-radius: 56px;
   background: #05070a;
   box-shadow: 0 0 0 2px #3b4656, 0 24px 60px rgb(15 23 42 / 30%);
 }
 
+/* A short window shortens the phone. Scaling it would blur text and open seams between rows. */
 .bezel iframe {
+  max-height: max(568px, 100vh - 46px);
   display: block;
   border: 0;
   border-radius: 45px;
@@ -145,10 +141,6 @@ h2 {
     align-items: center;
     height: auto;
     padding: 0;
-  }
-
-  .stage {
-    height: 100vh;
   }
 
   .panel {
