@@ -10,7 +10,7 @@ use crate::error::ApiError;
 pub enum AiError {
     #[error("aiConsentAt is not set for this account")]
     ConsentRequired,
-    #[error("{0} is not set")]
+    #[error("{0} is not set to a usable value")]
     NotConfigured(&'static str),
     #[error("the AI service is unavailable: {0}")]
     Unavailable(#[from] RequestError),

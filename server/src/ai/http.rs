@@ -62,11 +62,6 @@ pub fn is_web_url(url: &Url) -> bool {
     matches!(url.scheme(), "http" | "https")
 }
 
-/// Appends `path` to `base_url`, which may or may not end in a slash.
-pub fn join_url(base_url: &Url, path: &str) -> String {
-    format!("{}/{path}", base_url.as_str().trim_end_matches('/'))
-}
-
 /// Sends `request` and parses the JSON body of a successful response.
 pub async fn fetch_json<T: DeserializeOwned>(request: RequestBuilder) -> Result<T, RequestError> {
     let mut response = request.send().await?;

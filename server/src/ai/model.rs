@@ -6,8 +6,8 @@ use anyhow::{Context, ensure};
 use reqwest::{Client, RequestBuilder};
 use url::Url;
 
-use super::http::{create_client, join_url, parse_base_url};
-use crate::config::Environment;
+use super::http::{create_client, parse_base_url};
+use crate::{config::Environment, vendor_api::build_url};
 
 const DEFAULT_TIMEOUT_SECONDS: u64 = 45;
 /// The maximum keeps a research run, with its retries, shorter than its usage reservation.
@@ -32,7 +32,7 @@ impl Model {
             api_key,
             client,
         } = &self.service;
-        let request = client.post(join_url(base_url, path));
+        let request = client.post(build_url(base_url, path));
         match api_key {
             Some(api_key) => request.bearer_auth(api_key),
             None => request,

@@ -45,10 +45,14 @@ pub async fn transcribe_audio(model: &Model, audio: &[u8]) -> Result<Transcripti
     let request = model.build_request("audio/transcriptions").multipart(form);
     match fetch_json::<TranscriptionResponse>(request).await {
         Ok(response) => Ok(classify_transcript(&response.text)),
-        Err(RequestError::Status {
-            status: StatusCode::BAD_REQUEST | StatusCode::UNSUPPORTED_MEDIA_TYPE,
-            ..
-        }) => Ok(Transcription::UnreadableAudio),
+        Err(error @ RequestError::Status { status, .. }) => match status {
+            StatusCode::BAD_REQUEST | StatusCode::UNSUPPORTED_MEDIA_TYPE => {
+                tracing::warn!(%status, "the transcription service rejected the audio");
+                Ok(Transcription::UnreadableAudio)
+            }
+            StatusCode::NOT_FOUND => Err(AiError::NotConfigured("AI_TRANSCRIPTION_MODEL")),
+            _ => Err(error.into()),
+        },
         Err(error) => Err(error.into()),
     }
 }

@@ -9,10 +9,11 @@ use url::Url;
 use crate::{
     ai::{
         AiError, SearchResult,
-        http::{create_client, fetch_json, is_web_url, join_url, parse_base_url},
+        http::{create_client, fetch_json, is_web_url, parse_base_url},
         text::{split_words, truncate_line},
     },
     config::Environment,
+    vendor_api::build_url,
 };
 
 const SEARCH_TIMEOUT: Duration = Duration::from_secs(15);
@@ -62,7 +63,7 @@ impl SearchClient {
         }
         let request = self
             .client
-            .get(join_url(base_url, "search"))
+            .get(build_url(base_url, "search"))
             .query(&[("q", query.as_str()), ("format", "json")]);
         let response: SearchResponse = fetch_json(request)
             .await

@@ -24,6 +24,39 @@ async fn a_note_becomes_tasks_in_spoken_order() {
 }
 
 #[tokio::test]
+async fn an_alarm_request_gives_a_task_with_an_alarm() {
+    let app = TestApp::spawn().await;
+    let user = app.sign_up_with_consent().await;
+
+    let capture = capture_note(&user, "set an alarm at 3pm to stretch").await;
+
+    assert_eq!(
+        pick_task_fields(&capture, &["title", "dueTime", "reminder"]),
+        json!([["Stretch", "15:00", "alarm"]])
+    );
+}
+
+#[tokio::test]
+async fn tasks_that_exceed_the_account_limit_fail_the_capture() {
+    let app = TestApp::spawn().await;
+    let user = app.sign_up_with_consent().await;
+    sqlx::raw_sql(
+        "UPDATE users SET sync_version = 99999;
+         INSERT INTO tasks
+             (user_id, id, version, title, priority, reminder, status, created_at, updated_at, deleted)
+         SELECT id, version, version, 'Task', 'none', 'none', 'open', now(), now(), false
+         FROM users, generate_series(1, 99999) AS version",
+    )
+    .execute(&app.pool)
+    .await
+    .unwrap();
+
+    let capture = capture_note(&user, "buy milk and call the plumber").await;
+
+    assert_eq!(capture["error"], "task_limit_reached");
+}
+
+#[tokio::test]
 async fn the_tasks_of_a_capture_have_ascending_creation_times() {
     let app = TestApp::spawn().await;
     let user = app.sign_up_with_consent().await;

@@ -83,6 +83,11 @@ async fn audio_that_the_service_cannot_decode_fails() {
 }
 
 #[tokio::test]
+async fn a_model_that_the_service_lacks_is_reported_as_not_configured() {
+    assert_memo_fails(ResponseTemplate::new(404), "service_not_configured").await;
+}
+
+#[tokio::test]
 async fn a_transcription_service_error_fails() {
     assert_memo_fails(ResponseTemplate::new(500), "ai_unavailable").await;
 }

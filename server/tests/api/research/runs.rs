@@ -6,7 +6,8 @@ use futures_util::future::join_all;
 
 use super::*;
 use crate::{
-    support::wait_until,
+    captures::receive_sorted_topics,
+    support::{TestSocket, wait_until},
     usage::{assert_only_one_passes_the_quota, get_used_count, seed_counted_runs},
 };
 
@@ -121,4 +122,19 @@ async fn a_run_abandoned_by_a_stopped_server_can_be_retried() {
     .unwrap();
 
     post_research(&fixture.user, "run").await.expect_status(200);
+}
+
+#[tokio::test]
+async fn a_stored_run_announces_research_and_usage() {
+    let fixture = ResearchFixture::spawn_succeeding().await;
+    let user = fixture.app.sign_up_with_consent().await;
+    let mut socket = TestSocket::authenticate(&user).await;
+    store_task(&user, "Fix bike brakes").await;
+
+    post_research(&user, "run").await.expect_status(200);
+
+    assert_eq!(
+        receive_sorted_topics(&mut socket, 3).await,
+        ["research", "tasks", "usage"]
+    );
 }
