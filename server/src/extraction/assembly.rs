@@ -3,10 +3,11 @@
 use jiff::ZonedDateTime;
 
 use super::ExtractedTask;
-use super::chunks::Chunk;
+use super::chunks::{Chunk, ChunkKind};
 use super::clause::Clause;
 use super::grouping::{WAKING_PHRASES, starts_with_verb};
 use super::schedule::DayPart;
+use super::schedule::lead_times::subtract_lead_time;
 use super::schedule::resolution::{Due, HourHints, resolve_schedule};
 use super::schedule::selection::select_schedule;
 use super::scope::{Inherited, apply_inherited_schedule};
@@ -45,18 +46,22 @@ pub fn build_tasks(
         })
         .collect();
 
-    // A date that cannot be resolved stays in the title.
-    let field_indices = if dues.is_some() {
-        selection.chunk_indices.as_slice()
-    } else {
-        &[]
+    // The title keeps a date that cannot be resolved, and the date that a lead time counts from.
+    let (dues, field_indices) = match dues {
+        None => (vec![Due::default()], Vec::new()),
+        Some(dues) => {
+            apply_lead_time(chunks, &dues, captured_at).unwrap_or((dues, selection.chunk_indices))
+        }
     };
-    let Some(title) = complete_title(build_title(chunks, field_indices), chunks, clause, reminder)
-    else {
+    let Some(title) = complete_title(
+        build_title(chunks, &field_indices),
+        chunks,
+        clause,
+        reminder,
+    ) else {
         return Vec::new();
     };
-    dues.unwrap_or_else(|| vec![Due::default()])
-        .into_iter()
+    dues.into_iter()
         .map(|due| ExtractedTask {
             title: title.clone(),
             notes: None,
@@ -66,6 +71,26 @@ pub fn build_tasks(
             reminder,
         })
         .collect()
+}
+
+/// Returns `dues` moved ahead by the lead time in `chunks`, and the index of its chunk.
+fn apply_lead_time(
+    chunks: &[Chunk],
+    dues: &[Due],
+    captured_at: &ZonedDateTime,
+) -> Option<(Vec<Due>, Vec<usize>)> {
+    let (index, lead_time) =
+        chunks
+            .iter()
+            .enumerate()
+            .find_map(|(index, chunk)| match chunk.kind {
+                ChunkKind::LeadTime(lead_time) => Some((index, lead_time)),
+                _ => None,
+            })?;
+    let earlier_dues = dues
+        .iter()
+        .map(|due| subtract_lead_time(*due, lead_time, captured_at));
+    Some((earlier_dues.collect::<Option<_>>()?, vec![index]))
 }
 
 /// Names a request that has no subject. Returns `None` if there is neither a subject nor a request.

@@ -6,8 +6,14 @@ use super::chunks::{Chunk, ChunkKind, Separator};
 use super::fillers::LeadIn;
 use super::requests::RequestForm;
 use super::schedule::{Certainty, Schedule};
-use super::vocabulary::{AUXILIARIES, EVENT_NOUNS};
+use super::text::phrase_set;
+use super::vocabulary::{AUXILIARIES, EVENT_NOUNS, PARTICLES, is_verb};
 use crate::tasks::{Priority, Reminder};
+
+phrase_set!(
+    /// Words that make the "'s" before them an auxiliary: "the printer's broken".
+    PREDICATES = "broken|leaking|dripping|making|playing|acting|running|getting|coming|gone|got|been|not|nearly|almost|dead|flat|empty|full|stuck|blocked"
+);
 
 #[derive(Debug, Clone, Default)]
 pub struct Clause {
@@ -22,6 +28,7 @@ pub struct Clause {
     pub lead_in: Option<LeadIn>,
     pub reminder: Option<Reminder>,
     pub priority: Option<Priority>,
+
     pub is_wake_request: bool,
     pub refers_back: bool,
     /// Everything that its mentions say, conflicts aside.
@@ -29,6 +36,8 @@ pub struct Clause {
     /// The part of `schedule` that comes before the first word.
     pub opening_schedule: Option<Schedule>,
     pub has_auxiliary: bool,
+    /// It has a word that is neither a verb nor a particle.
+    pub has_noun: bool,
     pub has_event_noun: bool,
 }
 
@@ -56,6 +65,9 @@ impl Clause {
                 self.word_count += chunk.get_tokens().len();
                 self.has_auxiliary |=
                     AUXILIARIES.contains(word) && word != "not" && self.word_count > 1;
+                self.has_auxiliary |=
+                    chunk.start.previous_word().ends_with("'s") && PREDICATES.contains(word);
+                self.has_noun |= !is_verb(word) && !PARTICLES.contains(word);
                 self.has_event_noun |= EVENT_NOUNS.contains(word);
             }
             ChunkKind::LeadIn(lead_in) if !self.has_words() => self.lead_in = Some(*lead_in),
@@ -67,6 +79,7 @@ impl Clause {
                 self.is_wake_request |= request.form == RequestForm::Wake;
                 self.refers_back |= request.refers_back;
             }
+
             ChunkKind::Priority(priority) => self.priority = Some(*priority),
             ChunkKind::Schedule(mention) if mention.certainty > Certainty::Attributive => {
                 self.set_schedule(self.schedule.map_or(mention.schedule, |earlier| {

@@ -10,7 +10,7 @@ use super::ExtractedTask;
 use crate::tasks::Reminder;
 
 pub const DATE_RANGE: RangeInclusive<Date> =
-    Date::constant(1970, 1, 1)..=Date::constant(9999, 12, 31);
+    Date::constant(1970, 1, 1)..=Date::constant(2999, 12, 31);
 const DEFAULT_REMINDER_TIME: Time = Time::constant(9, 0, 0, 0);
 const MAX_TITLE_LENGTH: usize = 200;
 
@@ -39,7 +39,7 @@ pub fn apply_defaults(mut task: ExtractedTask, captured_at: &ZonedDateTime) -> E
     task
 }
 
-fn find_next_occurrence(time: Time, captured_at: &ZonedDateTime) -> DateTime {
+pub fn find_next_occurrence(time: Time, captured_at: &ZonedDateTime) -> DateTime {
     let days = if time > captured_at.time() { 0 } else { 1 };
     captured_at
         .date()

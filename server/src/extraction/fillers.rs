@@ -1,10 +1,7 @@
 //! Parses the words that frame a task without being part of it.
 
-use super::text::{Cursor, phrase_set};
-use super::vocabulary::{DETERMINERS, SUBJECT_PRONOUNS, TIME_WORDS, is_at_phrase_end, is_verb};
-
-/// The most tokens between "add" and "to my list".
-const MAX_LIST_ITEM_LENGTH: usize = 20;
+use super::text::{Cursor, Token, phrase_set};
+use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS};
 
 phrase_set!(
     HESITATIONS =
@@ -18,7 +15,7 @@ phrase_set!(
     all right, good morning|afternoon|evening, you know, i mean|said|think|guess|suppose|reckon, let me see|think, let's see, what else,
     i was just? thinking that?, i just? remembered|realised|realized that?, by the way, btw, first of all, first off, at some point,
     before i forget, i almost|nearly forgot, while i remember, while i'm at it, after that, if possible, hang|hold on,
-    one|a|the? more|last|other thing is?, another thing, a? couple|few of? things, two|three|four things, last but not least,
+    one|a|the? more|last|other|first|second|third|next thing is?, another thing, a? couple|few of? things, two|three|four things, last but not least,
     can|could|would|will you|u, can|could|may i|we, would you mind, is it possible to, are you able to, go ahead and,
     i|i'd would? need|want|like|love you to, i was wondering if you could, if you could|can|would, do me a favor|favour and?,
     be sure to, help me to?, note to self, arrange to, how about, you need|have to, you should|must"
@@ -34,41 +31,27 @@ phrase_set!(
 );
 phrase_set!(
     /// What speech recognizers write for silence, and what people say when they have no task.
-    NON_TASK_WORDS = "you|no|nothing|the|it|blank_audio|music|silence|applause|inaudible|noise|laughter"
+    NON_TASK_WORDS = "you|no|nothing|the|it|blank_audio|silence|applause|inaudible|laughter"
+);
+phrase_set!(
+    SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep|beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
 phrase_set!(
     OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would? also|really|still|just|probably|definitely|actually? also|really|still|just|probably|definitely? need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
     i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely? should|must|gotta|better|wanna|gonna|shall,
     i|we had better, i've been meaning to, i keep meaning|forgetting to, i|we mustn't|can't forget to|about?, i|we must not forget to|about?,
-    don't let me? forget to|about|that?, don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that, make sure to|i|we|that,
+    don't let me? forget to|about|that?, don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that, make sure to|i|we, make sure that i|we,
+    i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to, it's time to,
     need|needs|ought to, gotta, let's, tell me to"
 );
 phrase_set!(
     /// Obligations that need the start of a clause, since they also occur inside one.
-    OPENING_OBLIGATIONS = "have|got|want to, must|should, i|we will, i'll|we'll, try to|and, time to, remember, make sure"
+    OPENING_OBLIGATIONS = "have|got|want to, must|should, i|we will, i'll|we'll, try to|and, time to, remember"
 );
 phrase_set!(
     STATEMENTS = "i|we also? have got? a|an?, i've|we've also? got a|an?, i|we got a|an, there's a|an, there is a|an, there will be a|an"
 );
 phrase_set!(NEEDS = "i|we also|really|still|just? need|want, i'd like, i would like");
-phrase_set!(
-    ADD_VERBS = "add|put|insert|include|place|enter|stick|pop|schedule|save|mark|list|throw|write|note|jot|pencil|log|record|set|create|make down|in? it|that|this?"
-);
-phrase_set!(
-    DESTINATIONS = "to|on|in|onto|into|under my|the|our|a? current|daily|work|personal|google|spring|house|household? cleaning? calendar|agenda|diary|planner|todo|todos|todolist|checklist|tasks|chores list?,
-    to|on|in|onto|into my|the|our|a? current|daily|work|personal|spring|house|household? cleaning? task|chore|errand|errands|housework list,
-    to|on|in|onto|into my|the|our|a current|daily|work|personal|spring|house|household? cleaning? to do|dos|do's list?, on|onto to do list, to to do list,
-    to|on|in|onto|into my|the|our current? list|schedule, to|on|in|onto|into my|the|our list of things|stuff|tasks|chores|items|errands|todos i? need|have? to? do|complete|accomplish|dos?,
-    to|on|in|onto|into my|the list of to dos|do's"
-);
-phrase_set!(
-    NEW_ITEMS = "add|create|make|set|schedule|put|new up|in? a|an|the? new? calendar? event|task|item|entry|todo, add|create|make a? new? to do item?,
-    make|take|add a note, note that, jot|write|note down, mark my calendar"
-);
-phrase_set!(
-    HEADINGS = "my? to do|dos list?, my? todo|todos list?, tasks|task|note|notes|errands|chores, things|stuff to do, things i need to do"
-);
-phrase_set!(pub LABEL_PHRASES = "and? label|name|title|call it|this as?, and? input|with the? name|label|title as|of?, labeled|labelled|titled|named|called|entitled|saying, that says");
 
 /// Words that announce a task.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -93,99 +76,71 @@ pub fn parse_lead_in(cursor: &mut Cursor, is_clause_start: bool) -> Option<LeadI
     }
 }
 
-/// `has_destination` says that the sentence has already named the list to add to.
-pub fn skip_filler(
-    cursor: &mut Cursor,
-    is_clause_start: bool,
-    has_destination: bool,
-) -> Option<()> {
-    let is_noun = DETERMINERS.contains(cursor.previous_word()) && !is_clause_start;
-    if cursor
-        .try_parse(|cursor| cursor.expect_phrase(&HESITATIONS).filter(|()| !is_noun))
+pub fn skip_filler(cursor: &mut Cursor, is_clause_start: bool) -> bool {
+    cursor
+        .try_parse(skip_hesitation)
+        .or_else(|| cursor.try_parse(skip_stutter))
+        .or_else(|| cursor.try_parse(skip_closing_filler))
+        .or_else(|| {
+            cursor.try_parse(|cursor| is_clause_start.then(|| skip_opening_filler(cursor))?)
+        })
         .is_some()
-    {
-        return Some(());
-    }
-    cursor.try_parse(skip_closing_filler).or_else(|| {
-        is_clause_start.then_some(())?;
-        cursor
-            .try_parse(skip_opening_filler)
-            .or_else(|| cursor.try_parse(|cursor| skip_list_command(cursor, has_destination)))
-    })
 }
 
-fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
-    if cursor.skip_word(&["first", "next"]) {
-        return (cursor.is_at_break()
-            || cursor.word() == "i"
-            || is_verb(cursor.word()) && DETERMINERS.contains(cursor.step_forward().word()))
-        .then_some(());
+fn skip_hesitation(cursor: &mut Cursor) -> Option<()> {
+    let is_abbreviation = matches!(cursor.token()?.text, "ER" | "mm" | "MM");
+    let is_filler_like = cursor.word() == "like"
+        && matches!(cursor.previous_word(), "to" | "um" | "uh" | ",")
+        && cursor.step_forward().is_at_break();
+    if is_filler_like {
+        return cursor.expect_word(&["like"]);
     }
-    let is_content = cursor.word() == "wait" && cursor.step_forward().word() == "for";
-    (!is_content).then(|| cursor.expect_phrase(&OPENING_FILLERS))?
+    (!is_abbreviation).then(|| cursor.expect_phrase(&HESITATIONS))?
 }
 
-fn skip_closing_filler(cursor: &mut Cursor) -> Option<()> {
-    let is_complement = matches!(
-        cursor.previous_word(),
-        "is" | "it's" | "are" | "to" | "if" | "what" | "and"
-    ) && !matches!(
-        cursor.word(),
-        "that's" | "set" | "add" | "thanks" | "thank" | "yeah"
-    );
-    cursor.expect_phrase(&CLOSING_FILLERS)?;
-    (!is_complement
-        && (cursor.is_at_break()
-            || matches!(
-                cursor.word(),
-                "and" | "please" | "thanks" | "bye" | "um" | "uh" | "oh"
-            )))
+/// Skips the first word of "the, the" or "I I".
+fn skip_stutter(cursor: &mut Cursor) -> Option<()> {
+    let word = cursor.take_word();
+    cursor.skip_word(&[","]);
+    let is_repeated = cursor.word() == word && !matches!(word, "her" | "that" | "it" | "on" | "in");
+    (is_repeated
+        && (DETERMINERS.contains(word)
+            || PREPOSITIONS.contains(word)
+            || SUBJECT_PRONOUNS.contains(word)))
     .then_some(())
 }
 
-/// Skips "create a task", the "To do" of a heading, and the "put" of "put ... on my list".
-fn skip_list_command(cursor: &mut Cursor, has_destination: bool) -> Option<()> {
-    let is_heading_end = |cursor: Cursor| {
-        cursor.is_at_break() || cursor.word() == "for" || TIME_WORDS.contains(cursor.word())
-    };
-    let command = cursor
-        .try_parse(|cursor| {
-            cursor
-                .expect_phrase(&NEW_ITEMS)
-                .filter(|()| is_at_phrase_end(*cursor))
-        })
-        .or_else(|| {
-            cursor.try_parse(|cursor| {
-                cursor
-                    .expect_phrase(&HEADINGS)
-                    .filter(|()| is_heading_end(*cursor))
-            })
-        });
-    if command.is_some() {
-        return command;
-    }
-    let start = *cursor;
-    cursor.expect_phrase(&ADD_VERBS)?;
-    if matches!(cursor.previous_word(), "this" | "that")
-        && !cursor.is_at(&DESTINATIONS)
-        && !SUBJECT_PRONOUNS.contains(cursor.word())
-    {
-        *cursor = start.step_forward();
-    }
-    let has_later_destination = || {
-        cursor
-            .iter_sentence(MAX_LIST_ITEM_LENGTH)
-            .any(|later| later.is_at(&DESTINATIONS))
-    };
-    (has_destination || has_later_destination()).then_some(())
+fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
+    let is_verb = cursor.word() == "wait" && matches!(cursor.step_forward().word(), "for" | "in");
+    (!is_verb).then(|| cursor.expect_phrase(&OPENING_FILLERS))?
 }
 
-/// Skips "to my to-do list" or "on my calendar".
-pub fn skip_destination(cursor: &mut Cursor) -> Option<()> {
-    cursor.expect_phrase(&DESTINATIONS)?;
-    is_at_phrase_end(*cursor).then_some(())
+fn skip_closing_filler(cursor: &mut Cursor) -> Option<()> {
+    // "check that Gran is okay" and "remember to subscribe" end in words of the task.
+    let is_complement = matches!(
+        cursor.previous_word(),
+        "is" | "it's" | "are" | "to" | "if" | "what"
+    );
+    cursor.expect_phrase(&CLOSING_FILLERS)?;
+    let ends_clause = cursor.is_at_break()
+        || matches!(
+            cursor.word(),
+            "and" | "please" | "thanks" | "bye" | "um" | "uh" | "oh"
+        );
+    (ends_clause && !is_complement).then_some(())
 }
 
 pub fn is_non_task_word(word: &str) -> bool {
     NON_TASK_WORDS.contains(word)
+}
+
+/// True for "(upbeat music)" and "[door closes]", which speech recognizers write for noise.
+pub fn is_sound_description(text: &str, tokens: &[Token]) -> bool {
+    let text = text.trim().trim_end_matches('.');
+    let is_enclosed = text.starts_with(['(', '[', '*']) && text.ends_with([')', ']', '*']);
+    is_enclosed
+        && tokens.iter().any(|token| SOUNDS.contains(&token.word))
+        && !tokens
+            .iter()
+            .any(|token| ACTION_VERBS.contains(&token.word))
 }

@@ -7,7 +7,11 @@ use super::text::phrase_set;
 use super::vocabulary::{SUBJECT_PRONOUNS, SUBORDINATORS, is_verb};
 use crate::tasks::Reminder;
 
+/// The most chunks in a heading such as "Things for the trip:".
+const MAX_HEADING_LENGTH: usize = 8;
+
 phrase_set!(pub WAKING_PHRASES = "wake|get|be up, wake|wakeup|awake|waking");
+phrase_set!(SLEEPING_PHRASES = "take|have? a? quick? nap, go to? sleep|bed");
 phrase_set!(
     /// Words that make a statement a task: "the rent is due", "we're out of milk".
     TASK_SIGNALS = "needs|need|due|overdue|expires, out of, low on"
@@ -88,6 +92,7 @@ fn belongs_to_next(
     clause: &Clause,
     next: &Clause,
 ) -> bool {
+    let ends_in_colon = chunks[next.range.start].start.word() == ":";
     if clause.has_words() {
         let is_reason = !next.starts_sentence()
             && chunks[next.range.clone()]
@@ -97,12 +102,13 @@ fn belongs_to_next(
         let is_situation =
             is_remark(chunks, clause) && (previous.is_none() || !next.starts_sentence());
         return is_situation
+            || ends_in_colon
             || is_reason
                 && clause.reminder.is_none()
                 && !starts_with_verb(chunks, clause)
                 && !clause.competes_with(next.schedule);
     }
-    let ends_in_colon = chunks[next.range.start].start.word() == ":";
+
     match clause.reminder {
         // "Set a reminder. Dentist on Friday."
         Some(reminder) => {
@@ -124,15 +130,21 @@ fn belongs_to_next(
 fn belongs_to_previous(chunks: &[Chunk], previous: &Clause, clause: &Clause) -> bool {
     if clause.has_words() {
         let explains_alarm = !previous.has_words()
-            && clause.lead_in == Some(LeadIn::Statement)
+            && clause.lead_in.is_some()
             && clause.schedule.is_none()
-            && clause.separator != Some(Separator::Conjunction);
+            && (clause.separator == Some(Separator::Pause)
+                || clause.separator.is_none() && clause.lead_in == Some(LeadIn::Statement));
         let is_infinitive = !previous.has_words()
             && chunks[clause.range.clone()]
                 .iter()
                 .take(2)
                 .any(|chunk| matches!(chunk.start.word(), "to" | "for" | "about"));
+        let is_list_item = has_list_heading(chunks, previous)
+            && clause.separator == Some(Separator::Line)
+            && clause.schedule.is_none()
+            && !starts_with_verb(chunks, clause);
         return explains_alarm
+            || is_list_item
             || is_infinitive && clause.reminder.is_none()
             || is_remark(chunks, clause);
     }
@@ -145,9 +157,10 @@ fn belongs_to_previous(chunks: &[Chunk], previous: &Clause, clause: &Clause) -> 
     if !previous.has_words() {
         return !previous.competes_with(clause.schedule);
     }
-    let is_waking = previous
-        .get_first_word(chunks)
-        .is_some_and(|word| word.start.is_at(&WAKING_PHRASES));
+    let is_waking = previous.get_first_word(chunks).is_some_and(|word| {
+        word.start.is_at(&WAKING_PHRASES)
+            || word.start.is_at(&SLEEPING_PHRASES) && previous.schedule.is_none()
+    });
     let is_untimed_event = !starts_with_verb(chunks, previous)
         && previous
             .schedule
@@ -166,4 +179,15 @@ pub fn starts_with_verb(chunks: &[Chunk], clause: &Clause) -> bool {
             .get_first_word(chunks)
             .is_some_and(|word| is_verb(word.start.word())),
     }
+}
+
+/// True for "Shopping:", under which each line is an item and not a task.
+fn has_list_heading(chunks: &[Chunk], clause: &Clause) -> bool {
+    let Some(first_word) = clause.first_word else {
+        return false;
+    };
+    chunks[first_word..clause.range.end]
+        .iter()
+        .take(MAX_HEADING_LENGTH)
+        .any(|chunk| chunk.start.word() == ":" && chunk.end.word() == "\n")
 }

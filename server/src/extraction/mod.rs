@@ -3,8 +3,8 @@
 //! | Step | Module | Output |
 //! |---|---|---|
 //! | 1 | `text` | Tokens with normalized spelling |
-//! | 2 | `chunks`, using `schedule`, `requests`, `priority`, `fillers` | Runs of tokens with one role each |
-//! | 3 | `boundaries`, using `imperatives` | Clauses |
+//! | 2 | `scanner`, using `schedule`, `requests`, `priority`, `fillers`, `lists` | Chunks: tokens with a role |
+//! | 3 | `boundaries` | Clauses |
 //! | 4 | `grouping` | One clause for each task |
 //! | 5 | `scope` | The dates and requests that cover several tasks |
 //! | 6 | `assembly`, using `schedule` and `title` | Tasks |
@@ -19,9 +19,11 @@ mod clause;
 mod defaults;
 mod fillers;
 mod grouping;
-mod imperatives;
+
+mod lists;
 mod priority;
 mod requests;
+mod scanner;
 mod schedule;
 mod scope;
 mod text;
@@ -52,10 +54,13 @@ pub struct ExtractedTask {
 /// The text that remains after [`MAX_TASK_COUNT`] tasks becomes the notes of the last one.
 pub fn extract_tasks(text: &str, captured_at: &ZonedDateTime) -> Vec<ExtractedTask> {
     let tokens = text::tokenize(text);
+    if fillers::is_sound_description(text, &tokens) {
+        return Vec::new();
+    }
     if text::language::is_foreign_text(&tokens) {
         return vec![build_verbatim_task(text)];
     }
-    let chunks = chunks::split_into_chunks(&tokens);
+    let chunks = scanner::split_into_chunks(&tokens);
     let clauses = grouping::group_clauses(&chunks, boundaries::split_into_clauses(&chunks));
 
     let mut scope = scope::Scope::default();

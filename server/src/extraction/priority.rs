@@ -1,5 +1,6 @@
 //! Parses priority phrases with the words that frame them: "that's really urgent".
 
+use super::schedule::corrections::skip_correction_markers;
 use super::text::{Cursor, phrase_set};
 use super::vocabulary::is_at_phrase_end;
 use crate::tasks::Priority;
@@ -43,4 +44,10 @@ pub fn parse_priority(cursor: &mut Cursor) -> Option<Priority> {
     }
     // In "send an urgent email", only the adjective is the priority.
     (!has_opener && !has_intensifier || is_at_phrase_end(*cursor)).then_some(priority)
+}
+
+/// Parses the end of "high priority, no, low priority".
+pub fn parse_priority_correction(cursor: &mut Cursor) -> Option<Priority> {
+    skip_correction_markers(cursor, |_| None)?;
+    parse_priority(cursor)
 }

@@ -13,16 +13,19 @@ phrase_set!(
 );
 phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
-    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, be woken|awakened|woke up?, a? wake up call, a? wakeup call"
+    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, be woken|awakened|woke up?, give me a wakeup call, give me a wake up call,
+    a? wake up call, a? wakeup call"
 );
 phrase_set!(
     SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
-    need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book, turn|switch on"
+    need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book,
+    turn|switch|change|reset on?, make sure that?"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
     NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more|additional|second|calendar, wake up, wakeup"
 );
+phrase_set!(pub REMINDER_LISTS = "to|on|in my|the reminders|reminder");
 phrase_set!(ALARM_NOUNS = "alarm|alarms");
 phrase_set!(NOTIFICATION_NOUNS = "reminder|reminders|notification");
 phrase_set!(
@@ -33,10 +36,10 @@ phrase_set!(
     DEVICE_MODIFIERS = "smoke|fire|car|burglar|house|security|door|monoxide|co|false|intruder|shop|office|panic|home"
 );
 phrase_set!(
-    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings"
+    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings|off"
 );
 phrase_set!(
-    NOUN_CLOSERS = "clock|notification|alert|alarm|reminder, for me|us|myself, to be? set up?, be? set up?, on|in my phone,
+    NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?, be|is? set up?, on|in my phone,
     to|that|which? will? go|goes off, to|that|which will? ring|rings|sound|sounds"
 );
 phrase_set!(
@@ -62,6 +65,7 @@ pub enum RequestForm {
 }
 
 pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
+    let start = *cursor;
     let (reminder, form) = if cursor.skip_phrase(&WAKE_PHRASES) {
         (Reminder::Alarm, RequestForm::Wake)
     } else if cursor.skip_phrase(&NOTIFY_PHRASES)
@@ -73,6 +77,12 @@ pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
         (reminder, RequestForm::Command)
     } else {
         (parse_noun_phrase(cursor)?, RequestForm::Noun)
+    };
+    let tokens = start.slice_to(*cursor);
+    let form = if tokens.iter().any(|token| token.word.starts_with("wake")) {
+        RequestForm::Wake
+    } else {
+        form
     };
     let refers_back = cursor.try_parse(skip_back_reference).is_some();
     Some(Request {
@@ -146,7 +156,9 @@ fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
 }
 
 fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
-    cursor.skip_word(&["with", "as"]);
+    if !cursor.is_at(&REMINDER_LISTS) || !cursor.skip_word(&["to", "on", "in"]) {
+        cursor.skip_word(&["with", "as"]);
+    }
     skip_noun_openers(cursor);
     let reminder = get_noun_reminder(cursor.word()).filter(|_| is_request_noun(*cursor))?;
     skip_noun(cursor);
@@ -204,6 +216,7 @@ fn is_request_noun(cursor: Cursor) -> bool {
         let word = earlier.word();
         if earlier.is_at_break()
             || matches!(word, "with" | "as" | "and" | "me" | "please")
+            || earlier.is_at(&REMINDER_LISTS)
             || earlier.is_at(&SET_VERBS)
         {
             return true;

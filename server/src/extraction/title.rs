@@ -3,7 +3,11 @@
 use super::chunks::{Chunk, ChunkKind};
 use super::fillers::LeadIn;
 use super::text::{Token, TokenKind, phrase_set};
-use super::vocabulary::{DETERMINERS, is_at_phrase_end};
+use super::vocabulary::{ACTION_VERBS, DETERMINERS, is_at_phrase_end};
+
+phrase_set!(
+    ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if|after|before|during|this|next"
+);
 
 phrase_set!(
     /// Words that are left hanging when the date or request after them is removed.
@@ -17,7 +21,9 @@ pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
         ChunkKind::Schedule(mention) => {
             !mention.kept_tokens.is_empty() || field_indices.binary_search(index).is_err()
         }
-        ChunkKind::Correction(_) => field_indices.binary_search(index).is_err(),
+        ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
+            field_indices.binary_search(index).is_err()
+        }
         _ => chunk.is_emoji(),
     };
     let last_content = chunks
@@ -37,8 +43,10 @@ pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
                 false
             }
             ChunkKind::Word | ChunkKind::Schedule(_) | ChunkKind::Symbol => true,
-            ChunkKind::Correction(_) => field_indices.binary_search(&index).is_err(),
-            ChunkKind::Separator(_) => is_inside && !title.ends_in_punctuation(tokens),
+            ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
+                field_indices.binary_search(&index).is_err()
+            }
+            ChunkKind::Separator(_) => is_inside && !title.is_separator_redundant(tokens),
             ChunkKind::Connective => is_inside && !title.ends_in_separator,
             ChunkKind::LeadIn(LeadIn::Need)
                 if !title.has_word && index < last_content && chunks[index + 1].is_word() =>
@@ -102,9 +110,17 @@ impl<'a> TitleBuilder<'a> {
         }
     }
 
-    /// Whether `separator` would double the punctuation that the title ends in.
-    fn ends_in_punctuation(&self, separator: &[Token]) -> bool {
-        self.ends_in_separator && (separator[0].kind != TokenKind::Word || self.has_gap)
+    /// Whether `separator` would double the one that the title ends in, or interrupt a phrase.
+    fn is_separator_redundant(&self, separator: &[Token]) -> bool {
+        let is_punctuation = separator[0].kind != TokenKind::Word;
+        let is_mid_phrase = self.tokens.last().is_some_and(|(token, _)| {
+            matches!(
+                &*token.word,
+                "to" | "the" | "a" | "my" | "from" | "with" | "about"
+            )
+        });
+        is_punctuation && is_mid_phrase
+            || self.ends_in_separator && (is_punctuation || self.has_gap)
     }
 
     /// Removes the "is" of "the party is on Friday".
@@ -132,7 +148,11 @@ impl<'a> TitleBuilder<'a> {
         if !self.tokens.iter().any(|(token, _)| is_meaningful(token)) {
             return String::new();
         }
+        if self.tokens.len() > 1 && matches!(&*self.tokens[0].0.word, "is" | "are") {
+            self.tokens.remove(0);
+        }
         self.remove_enclosing_quotes();
+        self.move_opening_adverbial();
         let mut text = String::new();
         for (token, has_space_before) in self.tokens {
             if has_space_before && !text.is_empty() {
@@ -141,6 +161,26 @@ impl<'a> TitleBuilder<'a> {
             text.push_str(token.text);
         }
         text
+    }
+
+    /// Turns "every day to take my pills" into "take my pills every day".
+    fn move_opening_adverbial(&mut self) {
+        if !self
+            .tokens
+            .first()
+            .is_some_and(|(token, _)| ADVERBIAL_OPENERS.contains(&token.word))
+        {
+            return;
+        }
+        if let Some(index) = self
+            .tokens
+            .windows(2)
+            .position(|pair| pair[0].0.word == "to" && ACTION_VERBS.contains(&pair[1].0.word))
+        {
+            self.tokens[0].1 = true;
+            self.tokens.rotate_left(index + 1);
+            self.tokens.pop();
+        }
     }
 
     /// Removes the quotes of `add "wash the car" to my list`.

@@ -1,7 +1,7 @@
 //! Parses days of a month: "March 3rd", "the 15th", "end of the month", "2027-03-15".
 
 use super::dates::get_weekday;
-use super::{Day, DayOfMonth, Month};
+use super::{Day, DayOfMonth, Month, RANGE_WORDS, Schedule};
 use crate::extraction::text::numbers::{
     parse_cardinal, parse_digits, parse_ordinal, starts_with_digit,
 };
@@ -30,6 +30,16 @@ pub fn parse_calendar_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day
         .or_else(|| cursor.try_parse(|cursor| parse_day_then_month(cursor, is_expected)))
         .or_else(|| cursor.try_parse(|cursor| parse_numeric_date(cursor, is_expected)))
         .or_else(|| (cursor.previous_word() == "on").then(|| parse_holiday(cursor))?)
+}
+
+/// Parses the month of "remind me in June".
+pub fn parse_whole_month(cursor: &mut Cursor) -> Option<Schedule> {
+    let month = parse_month(cursor)
+        .filter(|month| matches!(month, Month::Named { .. }) && is_at_phrase_end(*cursor))?;
+    Some(Schedule::from_day(Day::InMonth {
+        month,
+        day: DayOfMonth::Unspecified,
+    }))
 }
 
 fn build_date(year: Option<i32>, number: i32, day: i32) -> Day {
@@ -116,7 +126,7 @@ fn parse_day_number(cursor: &mut Cursor) -> Option<i32> {
 /// Skips the "to 5th" of "3rd to 5th of June", since a range is due at its start.
 fn skip_range_end(cursor: &mut Cursor) {
     cursor.try_parse(|cursor| {
-        cursor.expect_word(&["to", "-", "through", "until"])?;
+        cursor.expect_word(&RANGE_WORDS)?;
         cursor.skip_word(&["the"]);
         parse_day_number(cursor)
     });

@@ -1,18 +1,19 @@
 //! Parses one date, time or duration with its preposition, which says what to expect after it.
 
+use super::calendar_dates::parse_whole_month;
 use super::clock_forms::Evidence;
 use super::dates::parse_day;
 use super::durations::parse_relative_time;
 use super::recurrence::parse_recurrence;
 use super::times::{parse_day_part, parse_time};
-use super::{Context, DayPart, Schedule};
+use super::{Context, DayPart, RANGE_WORDS, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::is_at_phrase_end;
 
 phrase_set!(
-    pub SCHEDULE_PREPOSITIONS = "sometime|early|later|due|starting|beginning? on|at|by|for|before|from|around,
+    pub SCHEDULE_PREPOSITIONS = "sometime|early|later|starting|beginning? on|at|by|for|before|from|around,
     at|for|by|from around|about, for at|on|in, on|by for, sometime|later? in|within|after|over, no later than,
-    due|starting|sometime|early|later|until|between|to|about|of"
+    starting|sometime|early|later|until|between|to|about|of"
 );
 phrase_set!(FOR_THE = "for the?");
 
@@ -34,6 +35,7 @@ pub fn parse_component(
     let with_preposition = cursor.try_parse(|cursor| {
         cursor.expect_phrase(&SCHEDULE_PREPOSITIONS)?;
         let last_word = cursor.previous_word();
+        cursor.try_parse(skip_hesitation);
         let preposition = if matches!(last_word, "around" | "about") && last_word != first_word {
             "at"
         } else {
@@ -62,9 +64,15 @@ fn parse_value(
     }
     let expects_duration = matches!(preposition, "in" | "within" | "after")
         || matches!(preposition, "for" | "to" | "") && context.follows_request && earlier.is_none()
-        || preposition == "for" && context.has_alarm_request;
+        || preposition == "for" && context.has_alarm_request && earlier.is_none();
     cursor
-        .try_parse(parse_recurrence)
+        .try_parse(|cursor| parse_recurrence(cursor, context))
+        .or_else(|| {
+            cursor.try_parse(|cursor| {
+                (preposition == "in" && context.follows_request)
+                    .then(|| parse_whole_month(cursor))?
+            })
+        })
         .or_else(|| {
             cursor
                 .try_parse(|cursor| parse_day_or_range(cursor, preposition, is_announced, context))
@@ -88,19 +96,27 @@ fn parse_day_or_range(
 ) -> Option<Schedule> {
     let is_expected = matches!(
         preposition,
-        "on" | "by" | "before" | "for" | "due" | "until" | "from" | "between" | "over" | "at"
+        "on" | "by" | "before" | "for" | "until" | "from" | "between" | "over" | "at"
     ) || context.follows_request
-        || context.follows_time;
+        || context.follows_time
+        || cursor.previous_word() == "due";
+    let start = *cursor;
     let schedule = parse_day(cursor, is_expected)?;
-    let range_end = cursor.try_parse(|cursor| {
+    cursor.try_parse(|cursor| {
         if !(preposition == "between" && cursor.skip_word(&["and"])) {
-            cursor.expect_word(&["to", "-", "through", "until"])?;
+            cursor.expect_word(&RANGE_WORDS)?;
         }
         parse_day(cursor, true)
     });
     // "the notes from Monday" and "after Friday" name no due date.
     let is_due_date = match preposition {
-        "from" => range_end.is_some() || is_announced,
+        "from" => {
+            is_announced
+                || start
+                    .slice_to(*cursor)
+                    .iter()
+                    .any(|token| RANGE_WORDS.contains(&&*token.word))
+        }
         "after" => false,
         _ => true,
     };
@@ -123,4 +139,12 @@ fn get_required_evidence(
         "for" | "from" | "between" => Evidence::HourAndMinute,
         _ => Evidence::Colon,
     }
+}
+
+/// Skips the ", uh," of "on, uh, Friday".
+fn skip_hesitation(cursor: &mut Cursor) -> Option<()> {
+    cursor.skip_word(&[",", "..."]);
+    cursor.expect_word(&["um", "uh", "er", "erm", "like"])?;
+    cursor.skip_word(&[",", "..."]);
+    Some(())
 }

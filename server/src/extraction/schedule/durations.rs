@@ -1,5 +1,6 @@
 //! Parses durations and the dates built from them: "in half an hour", "a week from Friday".
 
+use super::corrections::skip_correction_markers;
 use super::dates::parse_day;
 use super::{Day, Schedule};
 use crate::extraction::text::numbers::{parse_cardinal, starts_with_digit};
@@ -15,7 +16,6 @@ phrase_set!(HALF = "a? half of? a|an?, 1/2 a|an?");
 phrase_set!(QUARTER = "a? quarter of? an?");
 phrase_set!(THREE_QUARTERS = "three quarters of an");
 phrase_set!(COUPLE = "a? couple of?");
-phrase_set!(AND_A_HALF = "and a? half");
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum Duration {
@@ -35,7 +35,7 @@ pub fn parse_relative_time(cursor: &mut Cursor, is_expected: bool) -> Option<Sch
     {
         return Some(schedule);
     }
-    let is_from_now = matches!(cursor.word(), "from" | "later");
+    let is_from_now = matches!(cursor.word(), "from" | "later") && !cursor.is_capitalized();
     let is_timer = matches!(cursor.word(), "alarm" | "timer");
     let has_suffix = cursor.skip_phrase(&FROM_NOW);
     let is_relative_to_event = matches!(
@@ -70,6 +70,10 @@ fn parse_offset_day(cursor: &mut Cursor, days: i32) -> Option<Schedule> {
 }
 
 pub fn parse_duration(cursor: &mut Cursor) -> Option<Duration> {
+    // The amount of "in 10, no, 20 minutes" is corrected before its unit.
+    cursor.try_parse(|cursor| {
+        parse_cardinal(cursor).and_then(|_| skip_correction_markers(cursor, |_| None))
+    });
     let first = parse_term(cursor)?;
     let sum = cursor.try_parse(|cursor| {
         cursor.skip_word(&["and"]);
@@ -101,12 +105,10 @@ fn parse_term(cursor: &mut Cursor) -> Option<Duration> {
     } else {
         parse_amount(cursor)?
     };
-    let has_half = cursor.skip_phrase(&AND_A_HALF);
+    amount += cursor.try_parse(parse_added_fraction).unwrap_or(0.0);
     cursor.skip_word(&["more"]);
     let unit = cursor.take_word();
-    if has_half || cursor.skip_phrase(&AND_A_HALF) {
-        amount += 0.5;
-    }
+    amount += cursor.try_parse(parse_added_fraction).unwrap_or(0.0);
     let to_seconds = |unit_seconds: f64| Some(Duration::Seconds((amount * unit_seconds) as i64));
     let to_calendar = |months: f64, days: f64| {
         (amount.fract() == 0.0).then_some(Duration::Calendar {
@@ -127,6 +129,17 @@ fn parse_term(cursor: &mut Cursor) -> Option<Duration> {
         "fortnight" => to_calendar(0.0, 14.0),
         "month" => to_calendar(1.0, 0.0),
         "year" => to_calendar(12.0, 0.0),
+        _ => None,
+    }
+}
+
+/// Parses "and a half".
+fn parse_added_fraction(cursor: &mut Cursor) -> Option<f64> {
+    cursor.expect_word(&["and"])?;
+    cursor.skip_word(&["a"]);
+    match cursor.take_word() {
+        "half" => Some(0.5),
+        "quarter" => Some(0.25),
         _ => None,
     }
 }

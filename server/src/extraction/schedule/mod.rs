@@ -9,6 +9,7 @@ pub mod corrections;
 mod dates;
 mod day_resolution;
 mod durations;
+pub mod lead_times;
 mod mentions;
 mod recurrence;
 pub mod resolution;
@@ -17,6 +18,7 @@ mod times;
 
 use jiff::civil::Weekday;
 
+pub use durations::Duration;
 pub use mentions::{Certainty, Context, Mention, parse_mention};
 
 /// A date and time as spoken, before it is resolved against the capture time.
@@ -91,6 +93,7 @@ pub enum DayPart {
     Night,
 }
 
+const RANGE_WORDS: [&str; 4] = ["to", "-", "through", "until"];
 const NOON: i32 = 12 * 60;
 const MINUTES_PER_DAY: i32 = 24 * 60;
 

@@ -1,7 +1,7 @@
 //! Parses recurrence. A recurring request gives one task at its next occurrence.
 
 use super::dates::get_weekday;
-use super::{Day, DayPart, Schedule, WeekdaySet};
+use super::{Context, Day, DayPart, RANGE_WORDS, Schedule, WeekdaySet};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::is_at_phrase_end;
 
@@ -11,7 +11,12 @@ phrase_set!(
 );
 phrase_set!(WORKWEEK = "weekday|weekdays|workday|workdays, week|work|working day|days");
 
-pub fn parse_recurrence(cursor: &mut Cursor) -> Option<Schedule> {
+phrase_set!(MONDAY_TO_FRIDAY = "monday|mon through|to|- friday|fri");
+
+pub fn parse_recurrence(cursor: &mut Cursor, context: Context) -> Option<Schedule> {
+    if context.has_alarm_request && cursor.skip_phrase(&MONDAY_TO_FRIDAY) {
+        return Some(Schedule::from_day(Day::Weekdays(WeekdaySet::WORKWEEK)));
+    }
     let is_adverb = matches!(cursor.word(), "daily" | "weekly" | "monthly" | "nightly")
         && is_at_phrase_end(cursor.step_forward());
     if is_adverb {
@@ -63,7 +68,7 @@ fn parse_weekdays(cursor: &mut Cursor) -> Option<WeekdaySet> {
     let last = cursor
         .try_parse(|cursor| {
             cursor
-                .expect_word(&["to", "through", "-"])
+                .expect_word(&RANGE_WORDS)
                 .and_then(|()| parse_weekday(cursor))
         })
         .unwrap_or(first);
@@ -79,6 +84,14 @@ fn parse_weekdays(cursor: &mut Cursor) -> Option<WeekdaySet> {
 pub fn is_recurrence_word(word: &str) -> bool {
     matches!(
         word,
-        "every" | "each" | "everyday" | "weekends" | "daily" | "weekly" | "monthly" | "nightly"
+        "every"
+            | "each"
+            | "through"
+            | "everyday"
+            | "weekends"
+            | "daily"
+            | "weekly"
+            | "monthly"
+            | "nightly"
     ) || word.ends_with("days") && word != "days"
 }

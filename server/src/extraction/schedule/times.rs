@@ -2,13 +2,11 @@
 
 use super::clock_forms::{ClockForm, Evidence, parse_clock_form, parse_hour_then_minutes};
 use super::dates::parse_day;
-use super::{Clock, DayPart, NOON};
+use super::{Clock, DayPart, NOON, RANGE_WORDS};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{EVENT_NOUNS, is_at_phrase_end};
 
-phrase_set!(
-    APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe|um|uh"
-);
+phrase_set!(APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe");
 phrase_set!(TIME_SUFFIXES = "sharp|ish|exactly, or so, on the dot, at the latest");
 phrase_set!(
     DAY_PART_OPENERS = "first thing? in the early|late?, early|late|later|sometime? in|during the early|late?, at|by|before, in"
@@ -80,7 +78,7 @@ fn is_round(clock: Clock) -> bool {
 
 fn parse_range_end(cursor: &mut Cursor, is_after_between: bool) -> Option<ClockForm> {
     if !(is_after_between && cursor.skip_word(&["and"])) {
-        cursor.expect_word(&["to", "-", "until", "through"])?;
+        cursor.expect_word(&RANGE_WORDS)?;
     }
     parse_clock_form(cursor)
         .filter(|end| end.evidence >= Evidence::Colon || is_at_phrase_end(*cursor))

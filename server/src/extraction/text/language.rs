@@ -11,6 +11,9 @@ phrase_set!(
     il|di|alle|della|che|domani|oggi|comprare|chiamare|ricordami|devo,
     os|às|ao|da|com|uma|não|amanhã|hoje|ligar|lembre-me,
     het|een|en|om|naar|ik|niet|uur|vandaag|kopen|bellen, och|og|att|på|imorgon|jag|jeg,
+    lunes|martes|miércoles|jueves|viernes|sábado|domingo, lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche,
+    montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag|termin, maandag|dinsdag|woensdag|donderdag|vrijdag,
+    lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica, segunda|terça|quarta|quinta|sexta,
     się|nie|jutro|kupić|ve|yarın|için|saat|besok|yang|untuk|hai|ko|kal|karna|baje"
 );
 

@@ -2,8 +2,8 @@
 
 use super::Token;
 
-const BULLETS: [char; 14] = [
-    '-', '*', '+', '>', '–', '—', '•', '·', '◦', '▪', '‣', '●', '☐', '□',
+const BULLETS: [char; 16] = [
+    '-', '*', '+', '>', '–', '—', '•', '·', '◦', '▪', '‣', '●', '☐', '☑', '✓', '□',
 ];
 
 /// Returns `line` without a leading bullet, checkbox or item number.

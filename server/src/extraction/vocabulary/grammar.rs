@@ -72,5 +72,8 @@ phrase_set!(
     night and day, morning after pill, midnight mass|snack, seven eleven, five guys, 7 eleven,
     oil|tire|tyre change, car wash, dry clean, blood test|work, eye test, driving test, phone call,
     conference|video|zoom|team|client|sales call, pull request, gift wrap, cling|plastic|bubble wrap,
-    body|face|mouth wash, nail|shoe polish, washing up liquid, ice pack, make up remover"
+    body|face|mouth wash, nail|shoe polish, washing up liquid, ice pack, make up remover,
+    bake sale, book club|fair|shelf|shelves|store|report|bag|signing, pay check|stub|day|rise|raise|slip, order form|number,
+    email address, call center|centre, text book|message, check book, wash cloth|cloths|bag, swim lesson|lessons|class|meet|team|practice,
+    return ticket|flight|label, clean sheets|clothes|towels, update meeting, study group|guide, open house|day|evening, watch strap|battery"
 );

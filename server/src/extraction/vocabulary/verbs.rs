@@ -45,7 +45,8 @@ phrase_set!(
 
 phrase_set!(
     /// Verbs that are a whole task with no object, so "shower and call Jo" is two tasks.
-    pub INTRANSITIVE_VERBS = "exercise|meditate|shower|shave|stretch|study|jog|swim|run|pray|relax|vote|workout|hoover|vacuum"
+    pub INTRANSITIVE_VERBS = "exercise|meditate|shower|shave|stretch|study|jog|swim|run|pray|relax|vote|workout,
+    wash|tidy|clean|wake|get up, work out"
 );
 
 phrase_set!(

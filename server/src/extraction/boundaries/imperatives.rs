@@ -1,11 +1,11 @@
 //! Decides whether a word is the verb of a new task.
 
-use super::chunks::Chunk;
-use super::schedule::{Context, parse_mention};
-use super::text::{Cursor, phrase_set};
-use super::vocabulary::{
+use crate::extraction::chunks::Chunk;
+use crate::extraction::schedule::{Context, parse_mention};
+use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::{
     ACTION_VERBS, DETERMINERS, INTRANSITIVE_VERBS, LINKING_VERBS, NOUN_LIKE_VERBS, PARTICLES,
-    PEOPLE, is_at_object, is_at_phrase_end, is_function_word, is_verb,
+    PEOPLE, TIME_WORDS, is_at_object, is_at_phrase_end, is_function_word, is_verb,
 };
 
 phrase_set!(ARTICLES = "the|my|a|an|our|his|their|some");
@@ -16,6 +16,17 @@ phrase_set!(
     pack|pay|pick|plan|prep|print|purchase|push|refill|refund|repair|reply|research|reserve|reset|return|review|run|scan|schedule,
     scrub|set|share|sign|sort|start|stop|stretch|study|swap|swim|talk|text|transfer|trim|turn|update|upgrade|upload|use|vacuum|visit,
     vote|walk|wash|watch|wear|wipe|wish|jog|chase|be|have|do|come|go|let|see|say|try|keep|thank|rsvp|download|build|delete|prune"
+);
+
+phrase_set!(
+    /// Noun-capable verbs that are far more often verbs when a bare noun follows: "book flights".
+    COMMON_VERBS = "call|email|book|pay|clean|fix|check|order|text|wash|return|print|update|review|schedule|feed|empty|charge|pack"
+);
+phrase_set!(
+    PREPOSITIONAL_VERBS = "work on, head|pop|nip|swing|cycle to|into|in|over|by|round, hand|log|plug|type in|into, search|shop for, touch base"
+);
+phrase_set!(
+    ADJECTIVES = "new|old|big|small|little|good|nice|last|next|first|second|other|quick|full|free|extra|spare|monthly|annual|weekly|final"
 );
 
 /// Whether `chunk`, the first word after a comma, "and" or a date, is a verb.
@@ -34,14 +45,10 @@ pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
         return !is_name && !(is_in_list && stands_alone && NOUN_CAPABLE_VERBS.contains(word));
     }
     if NOUN_LIKE_VERBS.contains(word) {
-        let has_bare_object = !is_at_phrase_end(next)
-            || matches!(next.word(), "on" | "to" | "into" | "in" | "over")
-                && matches!(
-                    word,
-                    "work" | "head" | "pop" | "nip" | "hand" | "log" | "plug"
-                );
+        let has_bare_object = !is_at_phrase_end(next);
         return !is_name
             && (is_at_verb_object(next)
+                || chunk.start.is_at(&PREPOSITIONAL_VERBS)
                 || !is_in_list && (has_bare_object || INTRANSITIVE_VERBS.contains(word)));
     }
     !is_function_word(word)
@@ -57,28 +64,29 @@ pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
 /// "return the charger buy stamps".
 pub fn is_verb_after_word(chunk: &Chunk) -> bool {
     let (word, next) = (chunk.start.word(), chunk.end);
-    let previous_word = chunk.start.previous_word();
-    if !is_verb(word)
-        || chunk.get_tokens().len() > 1
-        || next.is_at_break()
-        || !can_end_task(chunk.start, previous_word)
-    {
+    let is_candidate =
+        is_verb(word) && chunk.get_tokens().len() == 1 && !matches!(word, "back" | "have" | "be");
+    if !is_candidate || next.is_at_break() || !can_end_task(chunk.start) {
         return false;
     }
-    if ACTION_VERBS.contains(word) && !NOUN_CAPABLE_VERBS.contains(word) {
-        return !chunk.start.is_capitalized();
+    if PARTICLES.contains(next.word()) {
+        let after_particle = next.step_forward();
+        return ACTION_VERBS.contains(word)
+            && (!is_at_phrase_end(after_particle) || is_at_verb_object(after_particle));
     }
-    let is_phrasal_verb = PARTICLES.contains(next.word())
-        && (!is_at_phrase_end(next.step_forward()) || is_at_object(next.step_forward()));
-    let is_errand = word == "go" && next.word() == "to";
-    is_errand
-        || is_phrasal_verb && ACTION_VERBS.contains(word)
-        || is_at_verb_object(next)
-            && !PARTICLES.contains(next.word())
-            && !matches!(word, "back" | "have" | "be")
+    let is_always_verb = ACTION_VERBS.contains(word) && !NOUN_CAPABLE_VERBS.contains(word);
+    let has_bare_object = (is_always_verb || COMMON_VERBS.contains(word))
+        && !is_function_word(next.word())
+        && !TIME_WORDS.contains(next.word());
+    let has_prepositional_object =
+        matches!(next.word(), "to" | "for" | "with") && (word == "go" || is_always_verb);
+    !chunk.start.is_capitalized()
+        && (is_at_verb_object(next) || has_bare_object || has_prepositional_object)
 }
 
-fn can_end_task(cursor: Cursor, previous_word: &str) -> bool {
+/// Whether the word before `cursor` can be the last one of a task.
+fn can_end_task(cursor: Cursor) -> bool {
+    let previous_word = cursor.previous_word();
     let word_before = cursor.step_back().map_or("", Cursor::previous_word);
     // "help Sam move the sofa" and "have him call me" are one task.
     let is_causative = matches!(
@@ -87,6 +95,8 @@ fn can_end_task(cursor: Cursor, previous_word: &str) -> bool {
     );
     let is_object_pronoun = matches!(previous_word, "it" | "them" | "him");
     !is_causative
+        && !ADJECTIVES.contains(previous_word)
+        && !previous_word.ends_with("'s")
         && !LINKING_VERBS.contains(previous_word)
         && (is_object_pronoun || !is_function_word(previous_word))
 }

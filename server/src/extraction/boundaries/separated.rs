@@ -1,0 +1,156 @@
+//! Decides whether a comma or a conjunction separates two tasks or two parts of one.
+
+use super::imperatives::is_verb_after_separator;
+use super::preview_fragment;
+use crate::extraction::chunks::{Chunk, ChunkKind};
+use crate::extraction::clause::Clause;
+use crate::extraction::fillers::LeadIn;
+use crate::extraction::text::phrase_set;
+use crate::extraction::vocabulary::{
+    INTRANSITIVE_VERBS, LIST_VERBS, PARTICLES, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS,
+};
+use crate::tasks::Reminder;
+
+phrase_set!(
+    /// Second verbs that finish the first one's task: "call Jo and ask about the keys".
+    pub CONTINUATIONS = "ask|see|check if|whether|what|when|how|where|why, find out, ask about|for, say,
+    let him|her|them know, tell|ask|wish|thank|remind|invite him|her|them"
+);
+phrase_set!(CONTACT_VERBS = "call|phone|ring|email|contact|text|message");
+phrase_set!(
+    CONTACT_PURPOSES = "make|schedule|book|get|set|cancel|confirm|change|reschedule up? an|a|the|my? appointment|reservation|booking"
+);
+phrase_set!(
+    ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at, go shopping"
+);
+phrase_set!(RETRACTIONS = "no|nope, scratch|scrap that");
+
+/// Whether a new task starts at the chunk at `start`, which follows `clause` and a separator.
+pub fn starts_task(chunks: &[Chunk], clause: &Clause, start: usize, is_conjunction: bool) -> bool {
+    let next = preview_fragment(chunks, start);
+    if !clause.has_words() {
+        return ends_bare_request(chunks, clause, &next, is_conjunction);
+    }
+    if next.reminder.is_some() || next.lead_in.is_some() {
+        return !ends_mid_phrase(chunks, clause);
+    }
+    let has_second_priority = next.priority.is_some() && clause.priority.is_some();
+    let Some(first_word) = next.get_first_word(chunks) else {
+        // "..., and tomorrow, call Jo" opens a task, while "..., tomorrow, ..." ends one.
+        let opens_task = is_conjunction
+            && (next.schedule.is_some()
+                || next.priority.is_some() && is_before_pause(chunks, &next));
+        return opens_task || clause.competes_with(next.schedule) || has_second_priority;
+    };
+    if first_word.start.is_at(&RETRACTIONS) || ends_mid_phrase(chunks, clause) {
+        return false;
+    }
+    if is_verb_after_separator(first_word, lists_things(chunks, clause)) {
+        return clause.competes_with(next.schedule) || !continues_task(chunks, clause, &next);
+    }
+    let word = first_word.start.word();
+    let is_dependent = SUBORDINATORS.contains(word)
+        || PREPOSITIONS.contains(word)
+        || SUBJECT_PRONOUNS.contains(word) && !(is_conjunction && next.schedule.is_some());
+    let has_need = chunks[next.range.clone()]
+        .iter()
+        .any(|chunk| chunk.start.word() == "needs");
+    let has_own_priority = has_second_priority
+        || next.priority.is_some() && (clause.schedule.is_some() || next.has_auxiliary);
+    !is_dependent
+        && (is_dated_item(chunks, clause, &next) || has_own_priority || is_conjunction && has_need)
+}
+
+/// A request with its time is a task even with no subject, but "remind me at 5, call Jo" goes on.
+fn ends_bare_request(
+    chunks: &[Chunk],
+    clause: &Clause,
+    next: &Clause,
+    is_conjunction: bool,
+) -> bool {
+    let is_complete = clause.reminder.is_some() && clause.schedule.is_some();
+    let has_connective = chunks
+        .get(next.range.start)
+        .is_some_and(|chunk| matches!(chunk.kind, ChunkKind::Connective));
+    if !is_complete || has_connective {
+        return false;
+    }
+    let is_action = next.lead_in.is_some()
+        || next
+            .get_first_word(chunks)
+            .is_some_and(|word| is_verb_after_separator(word, false));
+    next.reminder.is_some()
+        || next.has_words() && clause.competes_with(next.schedule)
+        || is_action && (is_conjunction || clause.reminder == Some(Reminder::Alarm))
+}
+
+/// True for "I need to, uh," and for "buy milk, no,", where the speaker is not done.
+fn ends_mid_phrase(chunks: &[Chunk], clause: &Clause) -> bool {
+    let last = &chunks[clause.range.end - 1];
+    let is_retraction = last.start.is_at(&RETRACTIONS)
+        || last
+            .start
+            .step_back()
+            .is_some_and(|word| word.word() != "no" && word.is_at(&RETRACTIONS));
+    last.is_word()
+        && (is_retraction || matches!(last.start.word(), "to" | "the" | "a" | "my" | "because"))
+}
+
+fn is_before_pause(chunks: &[Chunk], fragment: &Clause) -> bool {
+    chunks
+        .get(fragment.range.end)
+        .is_some_and(|chunk| matches!(chunk.start.word(), "," | ":"))
+}
+
+/// True for the second half of "lunch on Thursday and dentist on Friday".
+fn is_dated_item(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
+    let is_event = next.has_event_noun
+        && !clause.has_event_noun
+        && next.word_count <= 4
+        && (lists_things(chunks, clause)
+            || next
+                .schedule
+                .is_some_and(|schedule| schedule.has_exact_time())
+                && clause.reminder.is_none());
+    let is_own_date = clause.has_trailing_schedule()
+        || clause.competes_with(next.schedule)
+        || next.opening_schedule.is_some();
+    next.schedule.is_some() && (is_own_date || is_event || next.has_auxiliary)
+}
+
+fn lists_things(chunks: &[Chunk], clause: &Clause) -> bool {
+    let takes_list = clause
+        .get_first_word(chunks)
+        .is_some_and(|word| word.start.is_at(&LIST_VERBS));
+    (takes_list || clause.lead_in == Some(LeadIn::Need)) && !clause.has_trailing_schedule()
+}
+
+/// Whether the verb that opens `next` belongs to the task of `clause`.
+fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
+    let (Some(first_verb), Some(verb)) =
+        (clause.get_first_word(chunks), next.get_first_word(chunks))
+    else {
+        return false;
+    };
+    let is_open = !clause.has_trailing_schedule();
+    // "wash, dry and fold the towels"
+    let shares_object = !clause.has_noun
+        && is_open
+        && !first_verb.start.is_at(&INTRANSITIVE_VERBS)
+        && (clause.word_count == 1 || is_verb_list(first_verb));
+    // "print the form and sign it"
+    let has_pronoun_object = matches!(verb.end.word(), "it" | "them")
+        && (next.schedule.is_none() || clause.reminder.is_some());
+    // "go to the shop and get milk", "call the vet and make an appointment"
+    let is_purpose = is_open
+        && (first_verb.start.is_at(&ERRANDS) && verb.start.is_at(&LIST_VERBS)
+            || first_verb.start.is_at(&CONTACT_VERBS) && verb.start.is_at(&CONTACT_PURPOSES));
+    shares_object
+        || verb.start.is_at(&CONTINUATIONS)
+        || verb.start.previous_word() == "and" && (has_pronoun_object || is_purpose)
+}
+
+/// True for "wash, dry" and "pick up", and false for "buy paint".
+fn is_verb_list(first_verb: &Chunk) -> bool {
+    matches!(first_verb.end.word(), "," | "and") || PARTICLES.contains(first_verb.end.word())
+}
