@@ -36,20 +36,23 @@ function startSessionQueue(store, { clock, lifecycle }) {
   const jobsByCaptureId = new Map();
 
   function updateJobs(captures) {
-    const activeIds = captures
+    const activeCaptures = captures
       .filter(capture => capture.isDismissed || isCaptureUnfinished(capture))
-      .map(capture => capture.id)
       .reverse();
     for (const [captureId, job] of jobsByCaptureId) {
-      if (!activeIds.includes(captureId)) {
+      if (!activeCaptures.some(capture => capture.id === captureId)) {
         job.stop();
         jobsByCaptureId.delete(captureId);
       }
     }
-    const newIds = activeIds.filter(captureId => !jobsByCaptureId.has(captureId));
+    const dueIds = activeCaptures
+      .filter(capture => capture.isDismissed || !jobsByCaptureId.has(capture.id))
+      .map(capture => capture.id);
     // A run can dispatch, which calls updateJobs again, so every job is registered first.
-    newIds.forEach(captureId => jobsByCaptureId.set(captureId, startCaptureJob(store, captureId)));
-    newIds.forEach(captureId => jobsByCaptureId.get(captureId).requestRun());
+    dueIds
+      .filter(captureId => !jobsByCaptureId.has(captureId))
+      .forEach(captureId => jobsByCaptureId.set(captureId, startCaptureJob(store, captureId)));
+    dueIds.forEach(captureId => jobsByCaptureId.get(captureId).requestRun());
   }
 
   function dismissExpiredReviews() {

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
 import { useAiAccess } from '../../context/AiAccessContext';
 import { describeCaptureFailure } from '../../domain/captureFailures';
 import { dismissCapture, retryCapture } from '../../store/captures';
@@ -19,11 +21,8 @@ import { CaptureQuote } from './CaptureQuote';
 
 /** A capture that has no tasks: queued, processing or failed. */
 export function CaptureProgress({ capture, onDismiss }) {
-  const isOnline = useSelector(selectIsOnline);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [isDeletionConfirmed, setIsDeletionConfirmed] = useState(false);
-  const failure = capture.status === 'failed' && describeCaptureFailure(capture.error);
-  const pendingTitle = capture.status === 'queued' ? 'Queued' : 'Finding tasks…';
 
   function confirmDeletion() {
     setIsDeletionConfirmed(true);
@@ -33,7 +32,7 @@ export function CaptureProgress({ capture, onDismiss }) {
   return (
     <Screen
       header={
-        <StackHeader title={failure ? failure.title : pendingTitle}>
+        <StackHeader title={capture.audio ? 'Voice memo' : 'Note'}>
           <IconButton
             icon={Trash2}
             label="Delete note"
@@ -42,17 +41,10 @@ export function CaptureProgress({ capture, onDismiss }) {
           />
         </StackHeader>
       }
-      footer={failure && <FailureActions capture={capture} />}
+      footer={capture.status === 'failed' && <FailureActions capture={capture} />}
     >
       <CaptureQuote capture={capture} />
-      {failure && <Notice tone="danger" message={failure.message} />}
-      {!failure && isOnline && <SkeletonRows label="Finding tasks" />}
-      {!failure && !isOnline && (
-        <Notice
-          icon={CloudOff}
-          message="This note is saved on your phone and will be sent when you're back online. Its reminders aren't set yet."
-        />
-      )}
+      <CaptureStatus capture={capture} />
       <ConfirmDialog
         isVisible={isConfirmingDeletion}
         title="Delete this note?"
@@ -64,6 +56,31 @@ export function CaptureProgress({ capture, onDismiss }) {
         onHidden={() => isDeletionConfirmed && onDismiss()}
       />
     </Screen>
+  );
+}
+
+function CaptureStatus({ capture: { status, error } }) {
+  const isOnline = useSelector(selectIsOnline);
+
+  if (status === 'failed') {
+    return <EmptyState icon={CircleAlert} {...describeCaptureFailure(error)} />;
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Waiting for a connection"
+        message="This is saved on your phone and will be sent when you're back online. Its reminders aren't set yet."
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="label" color="textMuted">
+        {status === 'queued' ? 'Queued' : 'Finding tasks…'}
+      </Text>
+      <SkeletonRows label="Finding tasks" />
+    </>
   );
 }
 

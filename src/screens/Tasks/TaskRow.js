@@ -74,6 +74,8 @@ const CHECKBOX_COLUMN_WIDTH = 50;
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: {
+    // Matches the first row's border: FlashList ignores a height difference of 1 point.
+    paddingTop: 1,
     overflow: 'hidden',
     borderLeftWidth: 1,
     borderRightWidth: 1,
@@ -81,6 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   firstFrame: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
