@@ -1,0 +1,43 @@
+import { DAY_MS, addDays, toUtcMidnight } from './dates';
+
+/** The longest gap between two occurrences: one month. */
+const MAX_INTERVAL_DAYS = 31;
+
+/** @param {Date} day Midnight UTC of a calendar date. */
+function isScheduledDay({ frequency, weekdays, monthDay }, day) {
+  if (frequency === 'weekly') {
+    return weekdays.includes(day.getUTCDay() || 7);
+  }
+  if (frequency === 'monthly') {
+    const lastDay = new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 1, 0));
+    return day.getUTCDate() === Math.min(monthDay, lastDay.getUTCDate());
+  }
+  return true;
+}
+
+/**
+ * Returns the dates on which habit occurs, from startDate through endDate, in ascending order.
+ * A monthDay that a month lacks falls on that month's last day.
+ */
+export function listOccurrences(habit, startDate, endDate) {
+  const firstInstant = Math.max(toUtcMidnight(startDate), toUtcMidnight(habit.startDate));
+  const lastInstant = toUtcMidnight(endDate);
+  const dates = [];
+  for (let instant = firstInstant; instant <= lastInstant; instant += DAY_MS) {
+    const day = new Date(instant);
+    if (isScheduledDay(habit, day)) {
+      dates.push(day.toISOString().slice(0, 10));
+    }
+  }
+  return dates;
+}
+
+export function isOccurrence(habit, date) {
+  return listOccurrences(habit, date, date).length > 0;
+}
+
+/** Returns the first occurrence of habit on or after date. */
+export function getNextOccurrence(habit, date) {
+  const firstDate = date > habit.startDate ? date : habit.startDate;
+  return listOccurrences(habit, firstDate, addDays(firstDate, MAX_INTERVAL_DAYS))[0];
+}
