@@ -13,9 +13,9 @@ const HERMESC_PATH = path.join(
 );
 
 function assertNoDevSources(sourceMapPath) {
-  const sourcePaths = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map(source =>
-    path.relative(ROOT_DIRECTORY, source),
-  );
+  const sourcePaths = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+    .sections.flatMap(section => section.map.sources)
+    .map(source => path.relative(ROOT_DIRECTORY, source));
   // Without this, a change in the map's path format would make the next check pass vacuously.
   if (!sourcePaths.includes('App.js')) {
     throw new SetupError(`${sourceMapPath} does not list App.js.`);

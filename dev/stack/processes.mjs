@@ -35,12 +35,16 @@ export function startProcess(command, args, options = {}) {
     ...options,
   });
   const exited = once(child, 'exit').then(([exitCode, signal]) => signal ?? exitCode);
+  // Actix treats SIGINT as an immediate shutdown; after SIGTERM it waits for open WebSockets.
+  const interruptChild = () => child.kill('SIGINT');
+  // Covers the exits that skip stop(), such as a crash or Vite's own SIGTERM handler.
+  process.once('exit', interruptChild);
   return {
     pid: child.pid,
     exited,
     async stop() {
-      // Actix treats SIGINT as an immediate shutdown; after SIGTERM it waits for open WebSockets.
-      child.kill('SIGINT');
+      process.off('exit', interruptChild);
+      interruptChild();
       await exited;
     },
   };
