@@ -51,6 +51,16 @@ test('signing up starts a session in the time zone of the device', async () => {
   });
 });
 
+test('a sign-in resolves only after its session is stored', async () => {
+  const app = await createTestRuntime({ isSignedIn: false });
+  const { setMany } = app.storage;
+  app.storage.setMany = entries => flushPromises().then(() => setMany(entries));
+
+  await app.dispatch(signIn({ email: app.account.user.email, password: app.account.password }));
+
+  expect(await readStoredText(app)).toContain(app.account.user.email);
+});
+
 test('a wrong password rejects with the code of the server and is no expired session', async () => {
   const app = await createTestRuntime({ isSignedIn: false });
 

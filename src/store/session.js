@@ -47,6 +47,7 @@ const startSession =
     await dispatch(accessStorage(() => adapters.tokenStore.setToken(token)));
     api.setToken(token);
     dispatch(sessionStarted(user));
+    await dispatch(saveState());
   };
 
 export const signUp = ({ email, password }) => startSession('signUp', { email, password });
