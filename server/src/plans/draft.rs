@@ -1,5 +1,7 @@
 //! Builds a draft from the user's tasks: load, rank, schedule.
 
+use std::collections::HashSet;
+
 use actix_web::web;
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -42,12 +44,12 @@ pub async fn build_draft(
 ) -> ApiResult<Plan> {
     let baseline = load_baseline(&state.pool, user_id, request).await?;
     let mut candidates = repository::list_candidates(&state.pool, user_id, request).await?;
-    candidates.retain(|task| {
-        !baseline
-            .kept_blocks
-            .iter()
-            .any(|block| block.task_id.as_ref() == Some(&task.task_id))
-    });
+    let kept_task_ids: HashSet<_> = baseline
+        .kept_blocks
+        .iter()
+        .flat_map(|block| &block.task_id)
+        .collect();
+    candidates.retain(|candidate| !kept_task_ids.contains(&candidate.task_id));
     if baseline.should_shuffle {
         scheduling::shuffle_candidates(&mut candidates, &mut rand::rng());
     } else {
