@@ -7,8 +7,8 @@ use std::{
 };
 
 use actix_web::{
-    FromRequest, HttpRequest, HttpResponse, Responder, body::BoxBody, dev::Payload, http::header,
-    web,
+    FromRequest, HttpRequest, HttpResponse, Responder, body::BoxBody, dev::Payload,
+    error::PathError, http::header, web,
 };
 use anyhow::anyhow;
 use futures_util::future::LocalBoxFuture;
@@ -108,7 +108,11 @@ impl<T: DeserializeOwned> FromRequest for Query<T> {
 pub fn create_path_config() -> web::PathConfig {
     web::PathConfig::default().error_handler(|error, request| {
         let pattern = request.match_pattern().unwrap_or_default();
-        ApiError::invalid_request(format!("path {pattern}: {error}")).into()
+        let reason = match error {
+            PathError::Deserialize(reason) => reason.to_string(),
+            error => error.to_string(),
+        };
+        ApiError::invalid_request(format!("path {pattern}: {reason}")).into()
     })
 }
 

@@ -8,7 +8,9 @@ use voice_do_server::{app::Application, config::Environment, jobs};
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
-    let environment: Environment = std::env::vars().collect();
+    let environment: Environment = std::env::vars_os()
+        .map(|(name, value)| (name.display().to_string(), value.display().to_string()))
+        .collect();
     tracing_subscriber::fmt()
         .with_env_filter(EnvFilter::try_new(
             environment

@@ -4,16 +4,18 @@
 //! version while the user's row is locked, so version order is commit order and a cursor
 //! never skips a record.
 
+mod batch;
 mod handlers;
 mod pull;
 mod purge;
 mod push;
 mod repository;
 
+pub use batch::PushRequest;
 pub use handlers::register_routes;
 pub use pull::{Page, PullQuery, pull};
 pub use purge::purge_records;
-pub use push::{PushRequest, PushResult, Rejection, push};
+pub use push::{PushResult, Rejection, push};
 pub use repository::{count_free_slots, find_records, list_records, store_records};
 use serde::{Serialize, de::DeserializeOwned};
 use sqlx::{FromRow, postgres::PgRow};

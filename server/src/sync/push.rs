@@ -1,36 +1,24 @@
 //! Writing a batch of records. Each record is accepted or rejected on its own.
 
-use std::collections::HashMap;
-
 use actix_web::web;
-use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
+use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    Collection, count_free_slots,
+    Collection,
+    batch::read_batch,
+    count_free_slots,
     repository::{self, Entry},
     store_records,
 };
 use crate::{
     accounts::{LockedUser, lock_user},
     app::AppState,
-    error::{ApiError, ApiResult},
-    extract::{parse_json, read_json},
+    error::ApiResult,
     types::{RecordId, UtcTimestamp},
 };
-
-const MAX_BATCH_SIZE: usize = 500;
-/// Fits a full batch of tasks with the longest notes, at 6 bytes per escaped character.
-const MAX_BODY_BYTES: usize = 32 * 1024 * 1024;
-
-#[derive(Deserialize, ToSchema)]
-pub struct PushRequest<R> {
-    #[schema(max_items = 500)]
-    records: Vec<R>,
-}
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -42,7 +30,7 @@ pub struct PushResult<R> {
 }
 
 #[derive(Serialize, ToSchema)]
-struct RejectedRecord {
+pub(super) struct RejectedRecord {
     /// Empty if the record had no id.
     id: String,
     /// `invalid_record`, `purged`, `limit_reached`, or a code of the collection.
@@ -65,7 +53,7 @@ impl Rejection {
         }
     }
 
-    fn attach_id(self, id: &str) -> RejectedRecord {
+    pub(super) fn attach_id(self, id: &str) -> RejectedRecord {
         RejectedRecord {
             id: id.to_owned(),
             code: self.code,
@@ -79,19 +67,12 @@ pub async fn push<R: Collection>(
     user_id: Uuid,
     payload: web::Payload,
 ) -> ApiResult<PushResult<R>> {
-    let request: PushRequest<Box<RawValue>> = read_json(payload, MAX_BODY_BYTES).await?;
-    if request.records.len() > MAX_BATCH_SIZE {
-        return Err(ApiError::invalid_request(format!(
-            "records: length ({}) must be at most {MAX_BATCH_SIZE}",
-            request.records.len()
-        )));
-    }
+    let (records, rejected) = read_batch::<R>(payload).await?;
     let mut result = PushResult {
         records: Vec::new(),
-        rejected: Vec::new(),
+        rejected,
         server_time: UtcTimestamp::now(),
     };
-    let records = parse_records::<R>(&request.records, &mut result.rejected);
 
     let mut transaction = state.pool.begin().await?;
     let user = lock_user(&mut transaction, user_id).await?;
@@ -105,48 +86,6 @@ pub async fn push<R: Collection>(
     result.records.extend(writes);
     result.server_time = UtcTimestamp::now();
     Ok(result)
-}
-
-/// Returns the valid records in request order. Of several with one id, the newest is kept.
-fn parse_records<R: Collection>(
-    raw_records: &[Box<RawValue>],
-    rejected: &mut Vec<RejectedRecord>,
-) -> Vec<R> {
-    let mut records: Vec<R> = Vec::new();
-    let mut index_by_id: HashMap<RecordId, usize> = HashMap::new();
-    for raw_record in raw_records {
-        match parse_record::<R>(raw_record) {
-            Ok(record) => match index_by_id.get(record.id()) {
-                Some(&index) if record.updated_at() > records[index].updated_at() => {
-                    records[index] = record
-                }
-                Some(_) => {}
-                None => {
-                    index_by_id.insert(record.id().clone(), records.len());
-                    records.push(record);
-                }
-            },
-            Err(message) => rejected
-                .push(Rejection::new("invalid_record", message).attach_id(&read_id(raw_record))),
-        }
-    }
-    records
-}
-
-fn parse_record<R: Collection>(raw_record: &RawValue) -> Result<R, String> {
-    let record: R = parse_json(raw_record.get().as_bytes())?;
-    record.validate()?;
-    Ok(record)
-}
-
-fn read_id(raw_record: &RawValue) -> String {
-    #[derive(Default, Deserialize)]
-    struct Identified {
-        id: String,
-    }
-    serde_json::from_str::<Identified>(raw_record.get())
-        .unwrap_or_default()
-        .id
 }
 
 /// Returns the records to store, and adds the outcome of all others to `result`.

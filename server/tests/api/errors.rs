@@ -48,6 +48,22 @@ async fn oversized_body_is_a_413_that_names_the_limit() {
 }
 
 #[tokio::test]
+async fn invalid_path_parameter_is_a_400_that_names_it() {
+    let app = TestApp::spawn().await;
+    let user = app.sign_up().await;
+
+    let message = user
+        .get("/captures/nul%00")
+        .await
+        .expect_error(400, "invalid_request");
+
+    assert!(
+        message.starts_with(r#"path /captures/{id}: "nul\0""#),
+        "{message}"
+    );
+}
+
+#[tokio::test]
 async fn unknown_route_is_a_404() {
     let app = TestApp::spawn().await;
 

@@ -6,8 +6,13 @@ use std::{
 };
 
 use serde_json::json;
+use tokio::net::TcpStream;
+use voice_do_server::accounts::lock_user;
 
-use crate::support::{PASSWORD, TestClient, TestDatabase, TestUser, build_credentials, build_task};
+use crate::support::{
+    PASSWORD, TestApp, TestClient, TestDatabase, TestUser, build_credentials, build_task,
+    wait_until,
+};
 
 struct ServerProcess {
     child: Child,
@@ -62,6 +67,35 @@ async fn sigterm_stops_the_server_cleanly() {
     let (exit_status, log) = server.terminate();
 
     assert!(exit_status.success(), "{log}");
+}
+
+#[tokio::test]
+async fn shutdown_finishes_a_request_in_progress() {
+    let app = TestApp::spawn().await;
+    let replica = app.spawn_replica().await;
+    let address = replica.client.base_url.replace("http://", "");
+    let user = app.sign_up().await;
+    let client = user.connect_to(&replica);
+    let mut transaction = app.pool.begin().await.unwrap();
+    lock_user(&mut transaction, user.id).await.unwrap();
+    let request = tokio::spawn(async move {
+        client
+            .patch("/account", &json!({ "aiConsent": true }))
+            .await
+    });
+    wait_until(async || {
+        let query = "SELECT pid FROM pg_stat_activity
+                     WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        sqlx::query(query).fetch_optional(&app.pool).await.unwrap()
+    })
+    .await;
+
+    let shutdown = tokio::spawn(replica.shut_down());
+    wait_until(async || TcpStream::connect(&address).await.err()).await;
+    transaction.commit().await.unwrap();
+
+    request.await.unwrap().expect_status(200);
+    shutdown.await.unwrap();
 }
 
 #[tokio::test]

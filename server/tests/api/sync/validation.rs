@@ -110,9 +110,10 @@ async fn batch_over_500_records_is_refused() {
         )
         .await;
 
-    assert_eq!(
-        response.expect_error(400, "invalid_request"),
-        "records: length (501) must be at most 500"
+    let message = response.expect_error(400, "invalid_request");
+    assert!(
+        message.starts_with("records: length (501) must be at most 500"),
+        "{message}"
     );
 }
 
