@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '../../src/api/sync';
 import { buildUsage, buildUser } from './builders';
 
-export const TEST_PASSWORD = 'correct horse battery';
+const TEST_PASSWORD = 'correct horse battery';
 
 /** What FakeServer holds for one user. Each write is announced on the user's sockets. */
 export class FakeAccount {
