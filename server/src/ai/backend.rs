@@ -3,6 +3,7 @@
 
 use std::sync::Arc;
 
+use actix_web::web::Bytes;
 use async_trait::async_trait;
 use jiff::ZonedDateTime;
 
@@ -38,7 +39,7 @@ impl AiBackend for ConfiguredBackend {
         self.provider_name.as_deref()
     }
 
-    async fn transcribe_audio(&self, audio: &[u8]) -> Result<Transcription, AiError> {
+    async fn transcribe_audio(&self, audio: Bytes) -> Result<Transcription, AiError> {
         match &self.models.transcription {
             Some(model) => transcription::transcribe_audio(model, audio).await,
             None => Err(AiError::NotConfigured("AI_TRANSCRIPTION_MODEL")),

@@ -12,6 +12,7 @@ mod task_extraction;
 pub(crate) mod text;
 mod transcription;
 
+use actix_web::web::Bytes;
 use async_trait::async_trait;
 use jiff::ZonedDateTime;
 
@@ -29,7 +30,7 @@ pub trait AiBackend: Send + Sync {
     /// The outside service that the consent sheet names, if any model is configured.
     fn provider_name(&self) -> Option<&str>;
 
-    async fn transcribe_audio(&self, audio: &[u8]) -> Result<Transcription, AiError>;
+    async fn transcribe_audio(&self, audio: Bytes) -> Result<Transcription, AiError>;
 
     /// Returns the tasks of `note` in spoken order, with the date defaults applied.
     async fn extract_tasks(

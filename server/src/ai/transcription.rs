@@ -1,5 +1,6 @@
 //! Speech to text through `POST /audio/transcriptions`.
 
+use actix_web::web::Bytes;
 use reqwest::StatusCode;
 use reqwest::multipart::{Form, Part};
 use serde::Deserialize;
@@ -37,7 +38,7 @@ struct TranscriptionResponse {
     text: String,
 }
 
-pub async fn transcribe_audio(model: &Model, audio: &[u8]) -> Result<Transcription, AiError> {
+pub async fn transcribe_audio(model: &Model, audio: Bytes) -> Result<Transcription, AiError> {
     let form = Form::new()
         .text("model", model.name.clone())
         .text("response_format", "json")
@@ -58,13 +59,14 @@ pub async fn transcribe_audio(model: &Model, audio: &[u8]) -> Result<Transcripti
 }
 
 /// The service selects its decoder by file name. The API accepts WAV and M4A.
-fn build_audio_part(audio: &[u8]) -> Result<Part, RequestError> {
+fn build_audio_part(audio: Bytes) -> Result<Part, RequestError> {
     let (file_name, content_type) = if audio.starts_with(b"RIFF") {
         ("capture.wav", "audio/wav")
     } else {
         ("capture.m4a", "audio/mp4")
     };
-    let part = Part::bytes(audio.to_vec()).file_name(file_name);
+    let byte_count = audio.len() as u64;
+    let part = Part::stream_with_length(audio, byte_count).file_name(file_name);
     Ok(part.mime_str(content_type)?)
 }
 

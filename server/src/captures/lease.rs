@@ -3,8 +3,9 @@
 
 use std::time::Duration;
 
+use actix_web::web::Bytes;
 use jiff::ZonedDateTime;
-use sqlx::{PgConnection, PgPool};
+use sqlx::{Connection, PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::{
@@ -111,14 +112,18 @@ impl Lease {
     }
 
     /// Returns `None` if the lease is lost.
-    pub async fn load_audio(&self, pool: &PgPool) -> sqlx::Result<Option<Vec<u8>>> {
-        let audio = sqlx::query_scalar!(
+    pub async fn load_audio(&self, pool: &PgPool) -> sqlx::Result<Option<Bytes>> {
+        let query = sqlx::query_scalar!(
             "SELECT audio FROM captures WHERE user_id = $1 AND id = $2 AND lease_id = $3",
             self.user_id,
             &*self.capture_id,
             self.id,
         );
-        Ok(audio.fetch_optional(pool).await?.flatten())
+        let mut connection = pool.acquire().await?;
+        let audio = query.fetch_optional(&mut *connection).await?;
+        // A pooled connection would otherwise keep a buffer the size of the audio.
+        connection.shrink_buffers();
+        Ok(audio.flatten().map(Bytes::from))
     }
 
     /// Returns `false` if the lease is lost.

@@ -3,7 +3,7 @@
 use actix_web::web::Data;
 use anyhow::Context;
 use jiff::Timestamp;
-use sqlx::PgConnection;
+use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
 use super::{
@@ -103,8 +103,10 @@ async fn store_queued_capture(
         capture.timezone.as_str(),
         reservation as Reservation,
     )
-    .execute(transaction)
+    .execute(&mut *transaction)
     .await?;
+    // A pooled connection would otherwise keep a buffer the size of the audio.
+    transaction.shrink_buffers();
     Ok(())
 }
 

@@ -3,23 +3,28 @@
 use anyhow::Context;
 use tokio::sync::{Semaphore, SemaphorePermit};
 
-const AUDIO_BUDGET_BYTES: usize = 64 * 1024 * 1024;
+/// Two of the largest uploads. The database driver briefly holds two more copies of each.
+const UPLOAD_BUDGET_BYTES: usize = 20 * 1024 * 1024;
+/// More than one user's three largest uploads, so no user can block the others.
+const TRANSCRIPTION_BUDGET_BYTES: usize = 64 * 1024 * 1024;
 
 /// The queue's state in this process. The budgets are separate so that a slow transcription
 /// service cannot block uploads.
-#[derive(Default)]
 pub struct CaptureQueue {
     pub(super) upload_budget: MemoryBudget,
     pub(super) transcription_budget: MemoryBudget,
 }
 
-pub struct MemoryBudget(Semaphore);
-
-impl Default for MemoryBudget {
+impl Default for CaptureQueue {
     fn default() -> Self {
-        Self(Semaphore::new(AUDIO_BUDGET_BYTES))
+        Self {
+            upload_budget: MemoryBudget(Semaphore::new(UPLOAD_BUDGET_BYTES)),
+            transcription_budget: MemoryBudget(Semaphore::new(TRANSCRIPTION_BUDGET_BYTES)),
+        }
     }
 }
+
+pub struct MemoryBudget(Semaphore);
 
 impl MemoryBudget {
     /// Waits until `byte_count` bytes are free, and occupies them until the permit is dropped.

@@ -106,7 +106,7 @@ async fn transcribe_capture(state: &AppState, lease: &Lease) -> Result<String, C
         .await?
         .ok_or(CaptureError::ProcessingFailed)?;
 
-    let transcribe_audio = || state.ai.transcribe_audio(&audio);
+    let transcribe_audio = || state.ai.transcribe_audio(audio.clone());
     let transcript = match call_with_consent(&state.pool, lease.user_id, transcribe_audio).await? {
         Transcription::Speech(text) => {
             CaptureText::try_from(text).map_err(|_| CaptureError::AiInvalidOutput)?
