@@ -109,3 +109,25 @@ test('a second start leaves the demo account as it is', async ({ stack }) => {
   expect(tasks).not.toEqual([]);
   expect(await api.listRecords('/tasks')).toEqual(tasks);
 });
+
+test('the server verifies a purchase from the fake store', async ({ account, app, fakes }) => {
+  await app.launch();
+  const [product] = await fakes.billing.getProducts();
+
+  const { purchase } = await fakes.billing.purchase(product.id, account.user.billingAccountId);
+
+  expect(await account.api.post('/billing/verify', purchase)).toMatchObject({ tier: 'pro' });
+});
+
+test('the server accepts a credential from the fake platform sign-in', async ({
+  api,
+  app,
+  fakes,
+}) => {
+  await app.launch({ account: null });
+
+  const { credential } = await fakes.platformSignIn.signIn();
+
+  const { user } = await api.post('/auth/platform', { ...credential, timezone: 'UTC' });
+  expect(user.authProvider).toBe('platform');
+});
