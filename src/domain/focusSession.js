@@ -35,6 +35,10 @@ export function getElapsedMinutes(session, instant) {
   return session.elapsedMin ?? Math.round(getElapsedMs(session, instant) / MINUTE_MS);
 }
 
+export function sumElapsedMinutes(sessions, instant) {
+  return sessions.reduce((total, session) => total + getElapsedMinutes(session, instant), 0);
+}
+
 export function buildStartFields(taskId, instant) {
   return { taskId, startedAt: toTimestamp(instant), pausedSec: 0 };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, addDays, toUtcMidnight } from './dates';
+import { DAY_MS, addDays, countDaysBetween, toUtcMidnight } from './dates';
 
 /** The longest gap between two occurrences: one month. */
 const MAX_INTERVAL_DAYS = 31;
@@ -40,4 +40,15 @@ export function isOccurrence(habit, date) {
 export function getNextOccurrence(habit, date) {
   const firstDate = date > habit.startDate ? date : habit.startDate;
   return listOccurrences(habit, firstDate, addDays(firstDate, MAX_INTERVAL_DAYS))[0];
+}
+
+/** Returns `{ today, later }`: the habits that occur today, and the others by next occurrence. */
+export function groupHabits(habits, today) {
+  const entries = habits
+    .map(habit => ({ habit, dayCount: countDaysBetween(today, getNextOccurrence(habit, today)) }))
+    .sort((first, second) => first.dayCount - second.dayCount);
+  return {
+    today: entries.filter(({ dayCount }) => dayCount === 0).map(({ habit }) => habit),
+    later: entries.filter(({ dayCount }) => dayCount > 0).map(({ habit }) => habit),
+  };
 }

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import {
   buildEndChanges,
   buildPauseChanges,
@@ -6,7 +7,13 @@ import {
   findAutomaticEnd,
 } from '../domain/focusSession';
 import { getEntry } from './buckets';
-import { createRecord, createRecordsSelector, selectRecords, updateRecords } from './records';
+import {
+  createRecord,
+  createRecordsSelector,
+  selectRecord,
+  selectRecords,
+  updateRecords,
+} from './records';
 import { recordsEdited } from './recordsReducer';
 import { compareStrings } from './sortedSelector';
 
@@ -16,7 +23,14 @@ export const selectUnfinishedSessions = createRecordsSelector('focusSessions', {
   compare: (first, second) => compareStrings(first.startedAt, second.startedAt),
 });
 
-export const selectFocusSessions = state => selectRecords(state, 'focusSessions');
+export const selectFocusSession = (state, sessionId) =>
+  selectRecord(state, 'focusSessions', sessionId);
+
+/** `(state, taskId)`: returns the task's sessions, oldest first. */
+export const selectTaskSessions = createSelector(
+  [state => selectRecords(state, 'focusSessions'), (state, taskId) => taskId],
+  (sessions, taskId) => sessions.filter(session => session.taskId === taskId),
+);
 
 /** Returns the running or paused session, or null. */
 export const selectActiveSession = state => selectUnfinishedSessions(state).at(-1) ?? null;
@@ -24,6 +38,11 @@ export const selectActiveSession = state => selectUnfinishedSessions(state).at(-
 /** Returns the task of session even if it is deleted, or undefined if it has not synced. */
 export const selectSessionTask = (state, session) =>
   getEntry(state.records.tasks.buckets, session.taskId)?.record;
+
+export function selectActiveTask(state) {
+  const session = selectActiveSession(state);
+  return session ? selectSessionTask(state, session) : undefined;
+}
 
 const updateSession = (id, changes) => updateRecords('focusSessions', [{ id, changes }]);
 

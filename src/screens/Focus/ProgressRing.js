@@ -1,0 +1,39 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+
+const MAX_SIZE = 280;
+const STROKE_WIDTH = 14;
+
+/** A ring that fills clockwise from the top as progress goes from 0 to 1, around children. */
+export function ProgressRing({ progress, color = 'accentGraphic', children }) {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, width * 0.78, height * 0.42);
+  const center = size / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+
+  return (
+    <View style={[styles.ring, { width: size, height: size }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.divider} />
+          <Circle
+            {...circle}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={[circumference * progress, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center', padding: STROKE_WIDTH + 8 },
+});
