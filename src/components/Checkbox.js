@@ -1,22 +1,23 @@
 import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useAdapters } from '../context/RuntimeContext';
 import { createStyleHook } from '../hooks/createStyleHook';
 import { MOTION_DURATION_MS, TOUCH_TARGET, radii } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const FILL_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
+
 export function Checkbox({ isChecked, onChange, label, size = 24, style }) {
   const styles = useStyles();
   const { haptics } = useAdapters();
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isChecked ? 1 : 0, { duration: MOTION_DURATION_MS }),
-    transform: [{ scale: withTiming(isChecked ? 1 : 0.4, { duration: MOTION_DURATION_MS }) }],
-  }));
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
 
   function toggleCheck() {
     haptics.playTick();
+    setHasBeenPressed(true);
     onChange(!isChecked);
   }
 
@@ -29,9 +30,11 @@ export function Checkbox({ isChecked, onChange, label, size = 24, style }) {
       style={[styles.target, style]}
     >
       <View style={[styles.ring, { width: size, height: size }]}>
-        <Animated.View style={[styles.fill, fillStyle]}>
-          <Icon icon={Check} color="onAccent" size={size * 0.6} strokeWidth={3} />
-        </Animated.View>
+        {isChecked && (
+          <Animated.View entering={hasBeenPressed ? FILL_ANIMATION : undefined} style={styles.fill}>
+            <Icon icon={Check} color="onAccent" size={size * 0.6} strokeWidth={3} />
+          </Animated.View>
+        )}
       </View>
     </Touchable>
   );

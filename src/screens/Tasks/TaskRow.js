@@ -43,8 +43,12 @@ export const TaskRow = memo(function TaskRow({ taskId, today, isFirst, isLast, o
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
       <SwipeActions onTomorrow={isDone ? undefined : moveToTomorrow} onDelete={deleteTask}>
-        {/* The key restarts the checkbox and slide-in animations when the list reuses this row. */}
-        <Animated.View key={task.id} entering={isNew ? SLIDE_IN : undefined} style={styles.row}>
+        {/* The list reuses rows, and only a newly mounted view slides in. */}
+        <Animated.View
+          key={isNew ? task.id : 'reused'}
+          entering={isNew ? SLIDE_IN : undefined}
+          style={styles.row}
+        >
           {!isFirst && <View style={styles.divider} />}
           <Checkbox
             label={task.title}
