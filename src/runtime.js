@@ -60,6 +60,7 @@ export function createRuntime({ adapters, apiBaseUrl, legalUrls, transport }) {
     adapters,
     persistence: createPersistence(adapters.storage),
     syncQueue: createSerialQueue(),
+    alertQueue: createSerialQueue(),
   });
   let restoreJob = null;
   let startup = null;
