@@ -1,7 +1,7 @@
 //! Parses the words that frame a task without being part of it.
 
 use super::text::{Cursor, Token, phrase_set};
-use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS};
+use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS, TIME_WORDS};
 
 phrase_set!(
     HESITATIONS =
@@ -36,6 +36,7 @@ phrase_set!(
 phrase_set!(
     SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep|beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
+phrase_set!(PLACEHOLDER_ACTIONS = "do it|that, get it|that done");
 phrase_set!(
     OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would? also|really|still|just|probably|definitely|actually? also|really|still|just|probably|definitely? need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
     i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely? should|must|gotta|better|wanna|gonna|shall,
@@ -111,6 +112,12 @@ fn skip_stutter(cursor: &mut Cursor) -> Option<()> {
 }
 
 fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
+    // The "do that" of "so do that tomorrow" stands for the task before it.
+    if cursor.skip_phrase(&PLACEHOLDER_ACTIONS) {
+        return (TIME_WORDS.contains(cursor.word())
+            || matches!(cursor.word(), "at" | "by" | "on" | "this" | "asap"))
+        .then_some(());
+    }
     let is_verb = cursor.word() == "wait" && matches!(cursor.step_forward().word(), "for" | "in");
     (!is_verb).then(|| cursor.expect_phrase(&OPENING_FILLERS))?
 }

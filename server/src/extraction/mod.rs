@@ -26,6 +26,8 @@ mod requests;
 mod scanner;
 mod schedule;
 mod scope;
+#[cfg(test)]
+mod tests;
 mod text;
 mod title;
 mod vocabulary;

@@ -9,7 +9,7 @@ const MAX_MODIFIER_COUNT: usize = 5;
 
 phrase_set!(
     NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?, remember|reminder|remainder me,
-    be|get reminded|notified|alerted, need|want reminding|reminded, give me a heads up, give me a nudge"
+    be|get reminded|notified|alerted, need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up, give me a nudge"
 );
 phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
@@ -19,7 +19,7 @@ phrase_set!(
 phrase_set!(
     SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
     need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book,
-    turn|switch|change|reset on?, make sure that?"
+    turn|switch|change|reset on?, make sure that?, fix an"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
@@ -43,7 +43,8 @@ phrase_set!(
     to|that|which? will? go|goes off, to|that|which will? ring|rings|sound|sounds"
 );
 phrase_set!(
-    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so, for|about|of that|this|the one|event, beforehand"
+    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so, for|about|of that|this one|event,
+    on? that|the day, on the same day, beforehand"
 );
 
 #[derive(Debug, Clone, Copy)]
@@ -118,7 +119,10 @@ fn skip_back_reference(cursor: &mut Cursor) -> Option<()> {
     let is_determiner = matches!(cursor.previous_word(), "this" | "that")
         && !matches!(word, "tomorrow" | "tonight" | "today");
     (cursor.is_at_break()
-        || matches!(word, "at" | "on" | "in" | "for" | "and" | "please" | "too")
+        || matches!(
+            word,
+            "at" | "on" | "in" | "for" | "and" | "please" | "too" | "later"
+        )
         || !is_determiner && TIME_WORDS.contains(word))
     .then_some(())
 }

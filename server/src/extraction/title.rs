@@ -3,7 +3,7 @@
 use super::chunks::{Chunk, ChunkKind};
 use super::fillers::LeadIn;
 use super::text::{Token, TokenKind, phrase_set};
-use super::vocabulary::{ACTION_VERBS, DETERMINERS, is_at_phrase_end};
+use super::vocabulary::{DETERMINERS, is_at_phrase_end, is_verb};
 
 phrase_set!(
     ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if|after|before|during|this|next"
@@ -175,7 +175,7 @@ impl<'a> TitleBuilder<'a> {
         if let Some(index) = self
             .tokens
             .windows(2)
-            .position(|pair| pair[0].0.word == "to" && ACTION_VERBS.contains(&pair[1].0.word))
+            .position(|pair| pair[0].0.word == "to" && is_verb(&pair[1].0.word))
         {
             self.tokens[0].1 = true;
             self.tokens.rotate_left(index + 1);

@@ -42,7 +42,8 @@ pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
         && matches!(word, "mark" | "bill" | "chase" | "chuck");
     if ACTION_VERBS.contains(word) {
         let stands_alone = next.is_at_break() || matches!(next.word(), "and" | "from" | "of");
-        return !is_name && !(is_in_list && stands_alone && NOUN_CAPABLE_VERBS.contains(word));
+        let is_list_item = is_in_list && stands_alone && NOUN_CAPABLE_VERBS.contains(word);
+        return !is_name && !is_list_item;
     }
     if NOUN_LIKE_VERBS.contains(word) {
         let has_bare_object = !is_at_phrase_end(next);
@@ -55,9 +56,13 @@ pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
         && !chunk.start.is_capitalized()
         && !PEOPLE.contains(word)
         && !word.ends_with("ing")
-        && !word.ends_with('s')
+        && (!word.ends_with('s') || word.ends_with("ss") || PARTICLES.contains(next.word()))
         && word.starts_with(char::is_alphabetic)
-        && ARTICLES.contains(next.word())
+        && ARTICLES.contains(if PARTICLES.contains(next.word()) {
+            next.step_forward().word()
+        } else {
+            next.word()
+        })
 }
 
 /// Whether `chunk` is a verb although it directly follows another task's last word, as in

@@ -1,13 +1,15 @@
 //! Decides whether a comma or a conjunction separates two tasks or two parts of one.
 
 use super::imperatives::is_verb_after_separator;
-use super::preview_fragment;
+use super::{MAX_LOOKAHEAD, preview_fragment};
 use crate::extraction::chunks::{Chunk, ChunkKind};
 use crate::extraction::clause::Clause;
 use crate::extraction::fillers::LeadIn;
+use crate::extraction::grouping::starts_with_verb;
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
-    INTRANSITIVE_VERBS, LIST_VERBS, PARTICLES, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS,
+    DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PARTICLES, PREPOSITIONS,
+    SUBJECT_PRONOUNS, SUBORDINATORS,
 };
 use crate::tasks::Reminder;
 
@@ -58,7 +60,9 @@ pub fn starts_task(chunks: &[Chunk], clause: &Clause, start: usize, is_conjuncti
     let has_own_priority = has_second_priority
         || next.priority.is_some() && (clause.schedule.is_some() || next.has_auxiliary);
     !is_dependent
-        && (is_dated_item(chunks, clause, &next) || has_own_priority || is_conjunction && has_need)
+        && (is_dated_item(chunks, clause, &next, is_conjunction)
+            || has_own_priority
+            || is_conjunction && has_need)
 }
 
 /// A request with its time is a task even with no subject, but "remind me at 5, call Jo" goes on.
@@ -68,7 +72,9 @@ fn ends_bare_request(
     next: &Clause,
     is_conjunction: bool,
 ) -> bool {
-    let is_complete = clause.reminder.is_some() && clause.schedule.is_some();
+    let is_afterthought =
+        clause.separator.is_some() && chunks[clause.range.end].start.word() == "and";
+    let is_complete = clause.schedule.is_some() && (clause.reminder.is_some() || is_afterthought);
     let has_connective = chunks
         .get(next.range.start)
         .is_some_and(|chunk| matches!(chunk.kind, ChunkKind::Connective));
@@ -103,19 +109,38 @@ fn is_before_pause(chunks: &[Chunk], fragment: &Clause) -> bool {
 }
 
 /// True for the second half of "lunch on Thursday and dentist on Friday".
-fn is_dated_item(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
-    let is_event = next.has_event_noun
-        && !clause.has_event_noun
-        && next.word_count <= 4
-        && (lists_things(chunks, clause)
-            || next
-                .schedule
-                .is_some_and(|schedule| schedule.has_exact_time())
-                && clause.reminder.is_none());
-    let is_own_date = clause.has_trailing_schedule()
-        || clause.competes_with(next.schedule)
-        || next.opening_schedule.is_some();
-    next.schedule.is_some() && (is_own_date || is_event || next.has_auxiliary)
+fn is_dated_item(chunks: &[Chunk], clause: &Clause, next: &Clause, is_conjunction: bool) -> bool {
+    let Some(first_word) = next.first_word.filter(|_| next.schedule.is_some()) else {
+        return false;
+    };
+    let competes = clause.competes_with(next.schedule);
+    let mut head_words = chunks[first_word..next.range.end]
+        .iter()
+        .take_while(|chunk| chunk.is_word() && !PREPOSITIONS.contains(chunk.start.word()));
+    let is_event = head_words.any(|chunk| EVENT_NOUNS.contains(chunk.end.previous_word()));
+    let is_statement =
+        next.has_auxiliary && (DETERMINERS.contains(chunks[first_word].start.word()) || is_event);
+    if ends_in_schedule(chunks, clause) || next.opening_schedule.is_some() {
+        return is_conjunction || competes || is_event || is_statement;
+    }
+    // With no date between them, "and" more likely joins two nouns: "lunch with Tom and Ann at 1".
+    let is_after_action = clause.reminder.is_none() && starts_with_verb(chunks, clause);
+    let is_timed = next
+        .schedule
+        .is_some_and(|schedule| schedule.has_exact_time());
+    (is_event || is_statement) && competes
+        || is_after_action
+            && (is_statement
+                || is_event && !clause.has_event_noun && (is_timed || lists_things(chunks, clause)))
+}
+
+fn ends_in_schedule(chunks: &[Chunk], clause: &Clause) -> bool {
+    let mut last_chunks = chunks[clause.range.clone()]
+        .iter()
+        .rev()
+        .take(MAX_LOOKAHEAD)
+        .take_while(|chunk| !chunk.is_word());
+    last_chunks.any(|chunk| chunk.get_mention().is_some())
 }
 
 fn lists_things(chunks: &[Chunk], clause: &Clause) -> bool {
@@ -140,7 +165,7 @@ fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
         && (clause.word_count == 1 || is_verb_list(first_verb));
     // "print the form and sign it"
     let has_pronoun_object = matches!(verb.end.word(), "it" | "them")
-        && (next.schedule.is_none() || clause.reminder.is_some());
+        && (next.schedule.is_none() && next.word_count <= 3 || clause.reminder.is_some());
     // "go to the shop and get milk", "call the vet and make an appointment"
     let is_purpose = is_open
         && (first_verb.start.is_at(&ERRANDS) && verb.start.is_at(&LIST_VERBS)

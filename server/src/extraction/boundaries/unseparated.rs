@@ -7,7 +7,7 @@ use crate::extraction::chunks::{Chunk, ChunkKind};
 use crate::extraction::clause::Clause;
 use crate::extraction::fillers::LeadIn;
 use crate::extraction::requests::RequestForm;
-use crate::extraction::schedule::Certainty;
+use crate::extraction::schedule::{Certainty, Mention};
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
     DETERMINERS, LINKING_VERBS, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS, is_function_word,
@@ -63,6 +63,7 @@ pub fn starts_task(chunks: &[Chunk], clause: &Clause) -> bool {
             is_verb_after_separator(chunk, false) || starts_dated_event(chunks, clause)
         }
         ChunkKind::Word => starts_action_after_word(chunks, clause),
+        ChunkKind::Schedule(mention) => opens_next_event(chunks, clause, mention),
         _ => false,
     }
 }
@@ -113,6 +114,21 @@ fn starts_dated_event(chunks: &[Chunk], clause: &Clause) -> bool {
     let is_stated = first_mention.filter(|mention| mention.certainty == Certainty::Stated);
     !is_function_word(chunks[clause.range.end].start.word())
         && clause.competes_with(is_stated.map(|mention| mention.schedule))
+}
+
+/// True at "Tuesday" in "Monday dentist Tuesday gym".
+fn opens_next_event(chunks: &[Chunk], clause: &Clause, mention: &Mention) -> bool {
+    let is_before_word = chunks
+        .get(clause.range.end + 1)
+        .is_some_and(|next| next.is_word() && !is_function_word(next.start.word()));
+    let has_opening_day = clause.reminder.is_none()
+        && clause
+            .opening_schedule
+            .is_some_and(|schedule| schedule.has_day());
+    has_opening_day
+        && is_before_word
+        && mention.certainty == Certainty::Stated
+        && mention.schedule.has_day()
 }
 
 /// False in "tell Jo I need to leave" and "buy the things I need".

@@ -134,10 +134,10 @@ fn skip_range_end(cursor: &mut Cursor) {
 
 fn parse_month(cursor: &mut Cursor) -> Option<Month> {
     if cursor.skip_phrase(&THIS_MONTH) {
-        return Some(Month::FromThisMonth(0));
+        return Some(Month::Offset(0));
     }
     if cursor.skip_phrase(&NEXT_MONTH) {
-        return Some(Month::FromThisMonth(1));
+        return Some(Month::Offset(1));
     }
     if cursor.skip_phrase(&ANY_MONTH) {
         return Some(Month::Any);

@@ -80,7 +80,7 @@ fn parse_value(
         .or_else(|| cursor.try_parse(|cursor| parse_relative_time(cursor, expects_duration)))
         .or_else(|| {
             let required = get_required_evidence(preposition, earlier, context);
-            let clock = cursor.try_parse(|cursor| parse_time(cursor, required))?;
+            let clock = cursor.try_parse(|cursor| parse_time(cursor, required, is_announced))?;
             Some(Schedule {
                 clock: Some(clock),
                 ..Schedule::default()

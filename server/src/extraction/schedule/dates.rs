@@ -74,7 +74,7 @@ fn parse_relative_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
         (
             &NEXT_MONTH,
             Day::InMonth {
-                month: Month::FromThisMonth(1),
+                month: Month::Offset(1),
                 day: DayOfMonth::Unspecified,
             },
         ),

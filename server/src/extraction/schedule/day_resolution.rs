@@ -44,7 +44,7 @@ pub fn resolve_day(day: Day, today: Date, is_time_ahead: bool) -> Option<Date> {
                 .find(|date| *date >= earliest)
         }
         Day::InMonth {
-            month: Month::FromThisMonth(months),
+            month: Month::Offset(months),
             day,
         } => resolve_day_of_month(add_months(today, months)?, day),
         Day::InMonth {

@@ -58,8 +58,12 @@ pub enum Day {
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum Month {
     Any,
-    FromThisMonth(i32),
-    Named { number: i32, year: Option<i32> },
+    /// Months after this one.
+    Offset(i32),
+    Named {
+        number: i32,
+        year: Option<i32>,
+    },
 }
 
 #[derive(Debug, Clone, Copy, PartialEq)]

@@ -6,6 +6,15 @@ use super::{Clock, DayPart, NOON, RANGE_WORDS};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{EVENT_NOUNS, is_at_phrase_end};
 
+/// The most words in "Old Kent Road".
+const MAX_STREET_NAME_LENGTH: usize = 3;
+
+phrase_set!(
+    STREET_WORDS = "street|st|road|rd|avenue|ave|lane|ln|drive|boulevard|blvd|way|court|place|terrace|square|crescent|main"
+);
+phrase_set!(
+    UNITS = "of|each|per|degrees|percent|dollars|pounds|euros|bucks|cents|miles|km|mph|minutes|hours|weeks|months|years|different|more"
+);
 phrase_set!(APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe");
 phrase_set!(TIME_SUFFIXES = "sharp|ish|exactly, or so, on the dot, at the latest");
 phrase_set!(
@@ -18,8 +27,10 @@ phrase_set!(
 );
 
 /// Parses a time or a time range, whose form has at least the `required` evidence.
-pub fn parse_time(cursor: &mut Cursor, required: Evidence) -> Option<Clock> {
+/// `is_announced` says that a request or a date precedes it, so any word may follow "at 5".
+pub fn parse_time(cursor: &mut Cursor, required: Evidence, is_announced: bool) -> Option<Clock> {
     let previous_word = cursor.previous_word();
+    let is_after_at = matches!(previous_word, "at" | "um" | "uh");
     if required <= Evidence::HourAndMinute {
         cursor.skip_phrase(&APPROXIMATIONS);
     }
@@ -61,10 +72,22 @@ pub fn parse_time(cursor: &mut Cursor, required: Evidence) -> Option<Clock> {
             evidence >= required
                 && (is_at_phrase_end(*cursor)
                     || is_before_day(*cursor)
-                    || previous_word == "at" && cursor.is_at(&EVENT_NOUNS))
+                    || is_after_at
+                        && !is_before_unit(*cursor)
+                        && (is_announced
+                            || evidence > Evidence::Number
+                            || cursor.is_at(&EVENT_NOUNS)))
         }
     };
     is_time.then_some(form.clock)
+}
+
+fn is_before_unit(cursor: Cursor) -> bool {
+    cursor.is_at_break()
+        || cursor.is_at(&UNITS)
+        || cursor
+            .iter_sentence(MAX_STREET_NAME_LENGTH)
+            .any(|word| STREET_WORDS.contains(word.word()))
 }
 
 fn is_before_day(cursor: Cursor) -> bool {

@@ -69,7 +69,7 @@ phrase_set!(
     pick and mix, wash and go|fold|dry, cut and color|colour, cut and blow dry, park and ride,
     meet and greet, show and tell, stop and shop, cash and carry, hide and seek, click and collect,
     rock and roll, research and development, lost and found, half and half, bed and breakfast,
-    night and day, morning after pill, midnight mass|snack, seven eleven, five guys, 7 eleven,
+    night and day, morning after pill, midnight mass|snack, one to|on one, seven eleven, five guys, 7 eleven,
     oil|tire|tyre change, car wash, dry clean, blood test|work, eye test, driving test, phone call,
     conference|video|zoom|team|client|sales call, pull request, gift wrap, cling|plastic|bubble wrap,
     body|face|mouth wash, nail|shoe polish, washing up liquid, ice pack, make up remover,

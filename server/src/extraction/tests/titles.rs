@@ -1,0 +1,74 @@
+//! What a title loses and what it keeps.
+
+use super::{assert_titles, assert_unchanged};
+
+#[test]
+fn a_title_loses_fillers_the_request_and_its_fields() {
+    assert_titles(
+        "um so can you remind me to, uh, wax the skis tomorrow at 5, it's urgent, thanks",
+        &["Wax the skis"],
+    );
+}
+
+#[test]
+fn a_title_loses_the_list_command() {
+    assert_titles("please put descaling on my to-do list", &["Descaling"]);
+    assert_titles("add “wax the skis” to my calendar", &["Wax the skis"]);
+}
+
+#[test]
+fn a_title_loses_a_stuttered_word() {
+    assert_titles("wax the, the skis", &["Wax the skis"]);
+}
+
+#[test]
+fn a_title_keeps_recurrence() {
+    assert_titles(
+        "remind me every Tuesday at 7pm to wax the skis",
+        &["Wax the skis every Tuesday"],
+    );
+    assert_titles("set an alarm for 7am every day", &["Alarm every day"]);
+}
+
+#[test]
+fn a_title_keeps_words_that_are_not_understood() {
+    assert_titles(
+        "remind me to wax the skis after lunch",
+        &["Wax the skis after lunch"],
+    );
+}
+
+#[test]
+fn a_request_with_no_subject_is_named_after_its_kind() {
+    assert_titles("wake me at 6", &["Alarm"]);
+    assert_titles("notify me at 6", &["Reminder"]);
+}
+
+#[test]
+fn emoji_addresses_and_accents_are_kept() {
+    assert_unchanged(&[
+        "Buy a 🎂 for Zoë",
+        "Check https://example.com/a?b=1,2",
+        "Email jo@example.com",
+        "iPhone repair",
+    ]);
+}
+
+#[test]
+fn control_characters_become_spaces() {
+    assert_titles("wax\0the\tskis", &["Wax the skis"]);
+}
+
+#[test]
+fn a_quoted_name_sets_no_field() {
+    assert_unchanged(&["Rent \"The Day After Tomorrow\""]);
+}
+
+#[test]
+fn a_note_in_another_language_is_kept_whole() {
+    assert_unchanged(&[
+        "Comprar pan y llamar a Ana mañana a las 5",
+        "Zahnarzt am Montag um 15:30",
+        "明天下午三点开会",
+    ]);
+}
