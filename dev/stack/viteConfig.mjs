@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
-import { transformWithOxc } from 'vite';
+import { createLogger, transformWithOxc } from 'vite';
 import { ROOT_DIRECTORY } from './settings.mjs';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'preview');
@@ -36,6 +36,18 @@ const reactNativeSyntax = {
   },
 };
 
+/** Omits the socket reset that the proxy reports each time a page closes its WebSocket. */
+function createPreviewLogger() {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 /** mode is 'development' or 'production'. */
 export function createViteConfig(mode) {
   return {
@@ -47,6 +59,7 @@ export function createViteConfig(mode) {
     appType: 'mpa',
     clearScreen: false,
     logLevel: 'warn',
+    customLogger: createPreviewLogger(),
     plugins: [reactNativeSyntax],
     define: { __DEV__: mode === 'development', global: 'globalThis' },
     resolve: {
