@@ -19,6 +19,7 @@ const DAY_LIST = `${DAY_SET}(?:(?:,? and |,? & |, ?|/)${DAY_SET})*`;
 const DAY_PART = '(?:morning|afternoon|evening|night)';
 const MONTH_DAY = 'the (last|first|(?:3[01]|[12]\\d|[1-9])(?:st|nd|rd|th))(?: day)?';
 const PLURAL_DAY_LOOKAHEAD = '(?=\\w+days\\b|weekends\\b)';
+const UNSUPPORTED_INTERVAL = /\b(?:every other|every second|alternate|alternating)\b/i;
 
 function parseWeekday(name) {
   return WEEKDAY_PREFIXES.indexOf(name.slice(0, 3)) + 1;
@@ -82,7 +83,7 @@ function removePhrase(title, pattern) {
  */
 export function parseRecurrencePhrase(title) {
   const rule = RULES.find(({ pattern }) => pattern.test(title));
-  if (!rule) {
+  if (!rule || UNSUPPORTED_INTERVAL.test(title)) {
     return null;
   }
   const [, detail] = title.match(rule.pattern);

@@ -34,14 +34,14 @@ export function ActiveSession({ session, task }) {
       <Button
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? Play : Pause}
-        variant={isPaused ? 'filled' : 'neutral'}
+        variant={isPaused ? 'filled' : 'tinted'}
         onPress={() => dispatch(isPaused ? resumeFocus() : pauseFocus())}
         style={styles.button}
       />
       <Button
         label="Finish"
         icon={Check}
-        variant={isPaused ? 'neutral' : 'filled'}
+        variant={isPaused ? 'tinted' : 'filled'}
         onPress={() => dispatch(finishFocus())}
         style={styles.button}
       />
@@ -55,7 +55,11 @@ export function ActiveSession({ session, task }) {
       note={pausedMin > 0 ? `Paused for ${formatDuration(pausedMin)} so far` : null}
       footer={footer}
     >
-      <ProgressRing progress={progress} color={isPaused ? 'control' : 'accentGraphic'}>
+      <ProgressRing
+        caption={caption}
+        progress={progress}
+        color={isPaused ? 'control' : 'accentGraphic'}
+      >
         <Text
           role="timer"
           variant="timer"
@@ -64,9 +68,6 @@ export function ActiveSession({ session, task }) {
           style={elapsedMs >= HOUR_MS && styles.longTimer}
         >
           {formatTimer(elapsedMs / 1000)}
-        </Text>
-        <Text color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
-          {caption}
         </Text>
       </ProgressRing>
     </SessionLayout>

@@ -58,13 +58,10 @@ export function FinishedSession({ session, task }) {
       note={getNote(session, task)}
       footer={footer}
     >
-      <ProgressRing progress={1}>
+      <ProgressRing caption={caption} progress={1}>
         <Icon icon={Check} color="accentGraphic" size={44} strokeWidth={3} />
         <Text variant="screenTitle" align="center" maxFontSizeMultiplier={1.2}>
           {formatDuration(elapsedMin)}
-        </Text>
-        <Text color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
-          {caption}
         </Text>
       </ProgressRing>
     </SessionLayout>

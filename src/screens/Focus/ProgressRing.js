@@ -1,12 +1,13 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 
 const MAX_SIZE = 280;
 const STROKE_WIDTH = 14;
 
-/** A ring that fills clockwise from the top as progress goes from 0 to 1, around children. */
-export function ProgressRing({ progress, color = 'accentGraphic', children }) {
+/** A ring around children and caption that fills clockwise as progress goes from 0 to 1. */
+export function ProgressRing({ progress, color = 'accentGraphic', caption, children }) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const size = Math.min(MAX_SIZE, width * 0.78, height * 0.42);
@@ -30,6 +31,9 @@ export function ProgressRing({ progress, color = 'accentGraphic', children }) {
         </Svg>
       </View>
       {children}
+      <Text color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+        {caption}
+      </Text>
     </View>
   );
 }

@@ -12,7 +12,7 @@ const TEXT_COLORS = {
 };
 
 /** @param {{ variant: keyof typeof TEXT_COLORS, label?: string, size?: number }} props */
-export function DayCircle({ variant, label, size = 36 }) {
+export function DayCircle({ variant, label, size = 34 }) {
   const styles = useStyles();
   return (
     <View style={[styles.circle, styles[variant], { width: size, height: size }]}>
@@ -32,7 +32,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.round,
   },
   filled: { backgroundColor: colors.accent },
-  tinted: { borderColor: colors.accentGraphic, backgroundColor: colors.accentTint },
+  tinted: { backgroundColor: colors.accentTint },
   outlined: { borderColor: colors.control, borderStyle: 'dashed' },
   neutral: { backgroundColor: colors.inset },
 }));

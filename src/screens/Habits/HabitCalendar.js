@@ -77,8 +77,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   todayMark: {
     position: 'absolute',
     bottom: -2,
-    width: 14,
-    height: 3,
+    width: 5,
+    height: 5,
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },

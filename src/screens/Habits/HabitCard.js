@@ -20,7 +20,7 @@ import { useHabitHistory } from './useHabitHistory';
 
 const RECENT_RESULT_COUNT = 7;
 
-/** One mark for each recent occurrence, the latest on the right. A new habit has faint ones. */
+/** One mark for each recent occurrence, the latest on the right. A new habit has empty ones. */
 function RecentResults({ results }) {
   const styles = useStyles();
   return (
@@ -115,7 +115,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   marks: { flexDirection: 'row', flexGrow: 100, flexBasis: 84, maxWidth: 164, gap: 4 },
   mark: { flex: 1, height: 8, borderRadius: radii.round, backgroundColor: colors.divider },
   doneMark: { backgroundColor: colors.accentGraphic },
-  unusedMark: { opacity: 0.4 },
+  unusedMark: { borderWidth: 1, borderColor: colors.divider, backgroundColor: 'transparent' },
   status: {
     flexDirection: 'row',
     flexGrow: 1,
