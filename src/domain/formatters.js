@@ -35,6 +35,8 @@ export function createFormatters(locale, uses24HourClock) {
     formatMonthDay: createDateFormatter({ month: 'long', day: 'numeric' }),
     /** "March 2027". */
     formatMonthYear: createDateFormatter({ month: 'long', year: 'numeric' }),
+    /** "Tuesday". */
+    formatLongWeekday: createDateFormatter({ weekday: 'long' }),
     /** "Tue". */
     formatShortWeekday: createDateFormatter({ weekday: 'short' }),
     /** "T". */

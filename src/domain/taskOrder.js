@@ -31,7 +31,7 @@ export function compareTasks(left, right) {
 }
 
 /** Returns the length of the prefix of sortedTasks that satisfies predicate, by binary search. */
-function findPrefixLength(sortedTasks, predicate) {
+export function findPrefixLength(sortedTasks, predicate) {
   let low = 0;
   let high = sortedTasks.length;
   while (low < high) {

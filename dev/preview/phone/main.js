@@ -8,6 +8,7 @@ import { signIn } from '../../../src/store/session';
 import { API_PATH } from '../paths.mjs';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { connectDeepLinks } from './deepLinks';
+import { suppressClicksAfterDrags } from './dragClicks';
 import { installNetworkSwitch } from './networkSwitch';
 import { SystemUi } from './SystemUi';
 
@@ -15,6 +16,7 @@ const adapters = createPreviewAdapters();
 const apiBaseUrl = location.origin + API_PATH;
 installNetworkSwitch(adapters.networkStatus, apiBaseUrl);
 connectDeepLinks(adapters);
+suppressClicksAfterDrags();
 
 const runtime = createRuntime({
   adapters,

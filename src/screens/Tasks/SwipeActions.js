@@ -1,7 +1,6 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useRef } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
@@ -12,14 +11,11 @@ const TRIGGER_DISTANCE = 88;
 
 /** A swipe to the right calls onTomorrow, if given; a swipe to the left calls onDelete. */
 export function SwipeActions({ onTomorrow, onDelete, children }) {
-  const styles = useStyles();
   const swipeable = useRef(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function runAction(direction) {
     // The list reuses this row for another task, so it must not stay open.
     swipeable.current.reset();
-    setIsSwiping(false);
     if (direction === 'right') {
       onTomorrow();
     } else {
@@ -34,11 +30,9 @@ export function SwipeActions({ onTomorrow, onDelete, children }) {
       rightThreshold={TRIGGER_DISTANCE}
       renderLeftActions={onTomorrow && renderTomorrow}
       renderRightActions={renderDelete}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={runAction}
     >
-      <View style={isSwiping && styles.unpressable}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
@@ -67,7 +61,6 @@ function SwipeAction({ progress, icon, label, color, side }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  unpressable: { pointerEvents: 'none' },
   action: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 16 },
   left: { backgroundColor: colors.accent },
   right: { flexDirection: 'row-reverse', backgroundColor: colors.danger },

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { LayoutAnimation, RefreshControl, StyleSheet } from 'react-native';
+import { LayoutAnimation, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useTheme } from '../../context/ThemeContext';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { groupTasks } from '../../domain/taskOrder';
 import { searchTasks } from '../../domain/taskSearch';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { syncNow } from '../../store/sync';
 import { GUTTER, MOTION_DURATION_MS } from '../../theme/metrics';
 import { CAPTURE_BUTTONS_HEIGHT } from '../Capture/CaptureButtons';
 import { listTaskItems } from './listTaskItems';
@@ -24,15 +21,11 @@ const ROW_MOVE_ANIMATION = LayoutAnimation.create(MOTION_DURATION_MS, 'easeInEas
 
 /** @param {{ today: string, query: string | null }} props query is null outside a search. */
 export function TaskList({ today, query }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const list = useRef(null);
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
-  // The header's sync status reports a failed refresh.
-  const refresh = useAsyncAction(() => dispatch(syncNow()));
   const isSearching = Boolean(query?.trim());
 
   const animateRowMove = useCallback(() => {
@@ -100,15 +93,7 @@ export function TaskList({ today, query }) {
       onEndReached={() => setItemLimit(Math.max(itemLimit, items.length * 2))}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isRunning}
-          onRefresh={refresh.run}
-          tintColor={colors.textMuted}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<SyncRefreshControl />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
