@@ -1,3 +1,82 @@
-export function PlanScreen() {
-  return null;
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useToday } from '../../hooks/useClock';
+import { selectHasLoaded, selectIsOnline } from '../../store/sync';
+import { AllDayEvents } from './AllDayEvents';
+import { BlockSheet } from './BlockSheet';
+import { CalendarNotice } from './CalendarNotice';
+import { PlanFooter } from './PlanFooter';
+import { PlanHeader } from './PlanHeader';
+import { PlanToolbar } from './PlanToolbar';
+import { Timeline } from './Timeline';
+import { useDayPlan } from './useDayPlan';
+import { useDraftActions } from './useDraftActions';
+import { useSelectedDate } from './useSelectedDate';
+
+export function PlanScreen({ route }) {
+  const today = useToday();
+  const [date, setDate] = useSelectedDate(route.params, today);
+  const hasLoaded = useSelector(selectHasLoaded);
+  const dayPlan = useDayPlan(date, today);
+  const actions = useDraftActions(dayPlan);
+  const [blockSheet, setBlockSheet] = useState({ openCount: 0 });
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  function selectDate(selectedDate) {
+    actions.clearErrors();
+    setDate(selectedDate);
+  }
+
+  function openBlock(block) {
+    setBlockSheet({ openCount: blockSheet.openCount + 1, planId: dayPlan.plan.id, block });
+  }
+
+  const header = <PlanHeader date={date} today={today} onSelectDate={selectDate} />;
+  if (!hasLoaded) {
+    return (
+      <Screen header={header}>
+        <FirstLoad />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false} toastOffset={footerHeight}>
+      <PlanToolbar dayPlan={dayPlan} actions={actions} />
+      <CalendarNotice calendar={dayPlan.calendar} />
+      <AllDayEvents events={dayPlan.events} />
+      <Timeline dayPlan={dayPlan} onOpenBlock={openBlock} />
+      <PlanFooter
+        dayPlan={dayPlan}
+        actions={actions}
+        onSelectDate={selectDate}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      />
+      {blockSheet.block && (
+        <BlockSheet
+          key={blockSheet.openCount}
+          dayPlan={dayPlan}
+          planId={blockSheet.planId}
+          block={blockSheet.block}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function FirstLoad() {
+  const isOnline = useSelector(selectIsOnline);
+  return isOnline ? (
+    <SkeletonRows label="Loading plans" />
+  ) : (
+    <EmptyState
+      icon={CloudOff}
+      title="Your plans aren't on this phone yet."
+      message="They'll appear once you're online."
+    />
+  );
 }
