@@ -48,6 +48,14 @@ test('acceptance 7: dragging a block to 11:30 updates its times and the feed', a
   expect(await fetchFeedText(api)).toContain(`DTEND:${formatFeedTime('12:30')}`);
 });
 
+test('a dragged block shows the time at which it would start', async ({ page }) => {
+  const movePointer = await liftBlock(page, getTimelineItem(page, SECOND_TITLE));
+
+  await movePointer(0, 0.27 * HOUR_HEIGHT);
+
+  await expect(getTimelineItem(page, SECOND_TITLE, '11:15')).toBeVisible();
+});
+
 test('a drag does not open the block', async ({ page }) => {
   await dragBlock(page, SECOND_TITLE, 0.5);
 

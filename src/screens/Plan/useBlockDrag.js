@@ -14,7 +14,7 @@ import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { TIMELINE_PADDING } from './timelineMetrics';
 import { computeEdgeSpeed } from './useTimelineScroll';
 
-const LONG_PRESS_MS = 300;
+export const LONG_PRESS_MS = 300;
 const STEP_ANIMATION_MS = 60;
 /** A finger that moves less than this leaves the block at its start, even between two steps. */
 const JITTER_DISTANCE = 4;
@@ -34,9 +34,9 @@ export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
   const origin = useSharedValue(null);
   const dragDistance = useSharedValue(0);
 
-  function computeStart() {
+  function computeStart(pointerDistance, currentScrollOffset) {
     'worklet';
-    const distance = dragDistance.get() + scrollOffset.get() - origin.get().scrollOffset;
+    const distance = pointerDistance + currentScrollOffset - origin.get().scrollOffset;
     return Math.abs(distance) < JITTER_DISTANCE
       ? start
       : snapBlockStart(getInstantAt(scale, restingTop + distance), end - start, day);
@@ -73,7 +73,10 @@ export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
     },
     onDeactivate({ canceled }) {
       'worklet';
-      scheduleOnRN(finishDrag, canceled ? start : computeStart());
+      scheduleOnRN(
+        finishDrag,
+        canceled ? start : computeStart(dragDistance.get(), scrollOffset.get()),
+      );
       origin.set(null);
       edgeSpeed.set(0);
     },
@@ -81,7 +84,7 @@ export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
 
   // A reaction rather than onUpdate, since edge scrolling moves the block under a resting finger.
   useAnimatedReaction(
-    () => (origin.get() ? computeStart() : null),
+    () => (origin.get() ? computeStart(dragDistance.get(), scrollOffset.get()) : null),
     (instant, previousInstant) => {
       if (instant !== null && instant !== previousInstant) {
         top.set(withTiming(getOffsetAt(scale, instant), { duration: STEP_ANIMATION_MS }));
