@@ -26,6 +26,7 @@
  * @property {'appStore' | 'playStore'} store
  * @property {string} purchaseToken The App Store transaction id or the Play purchase token.
  * @property {'production' | 'sandbox'} [environment] App Store only.
+ * @property {string} [signedTransaction] App Store only: the JWS, which proves that the device holds the purchase.
  *
  * @typedef {{ status: 'purchased', purchase: Purchase } | { status: 'cancelled' | 'pending' }} PurchaseResult
  *
