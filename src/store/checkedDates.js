@@ -1,38 +1,40 @@
 import { EMPTY_BUCKETS, listEntryChanges } from './buckets';
 
-const NO_DATES = [];
-
 const isChecked = entry => entry !== undefined && !entry.record.deleted;
 
-/** Updates datesByHabitId in place, replacing the array of each habit whose checks changed. */
-function applyCheckChanges(datesByHabitId, changes) {
-  const changedSets = new Map();
-  for (const { previous, next } of changes) {
+function createCheckedDatesSelector() {
+  /** `{ dates, sortedDates }` by habit id. sortedDates is null until it is read after a change. */
+  const indexesByHabitId = new Map();
+  let lastBuckets = EMPTY_BUCKETS;
+
+  function getIndex(habitId) {
+    if (!indexesByHabitId.has(habitId)) {
+      indexesByHabitId.set(habitId, { dates: new Set(), sortedDates: null });
+    }
+    return indexesByHabitId.get(habitId);
+  }
+
+  function applyChange({ previous, next }) {
     if (isChecked(previous) === isChecked(next)) {
-      continue;
+      return;
     }
     const { habitId, date } = (next ?? previous).record;
-    if (!changedSets.has(habitId)) {
-      changedSets.set(habitId, new Set(datesByHabitId.get(habitId)));
-    }
+    const index = getIndex(habitId);
     if (isChecked(next)) {
-      changedSets.get(habitId).add(date);
+      index.dates.add(date);
     } else {
-      changedSets.get(habitId).delete(date);
+      index.dates.delete(date);
     }
+    index.sortedDates = null;
   }
-  changedSets.forEach((dates, habitId) => datesByHabitId.set(habitId, [...dates].sort()));
-}
-
-function createCheckedDatesSelector() {
-  const datesByHabitId = new Map();
-  let lastBuckets = EMPTY_BUCKETS;
 
   return (state, habitId) => {
     const { buckets } = state.records.habitChecks;
-    applyCheckChanges(datesByHabitId, listEntryChanges(lastBuckets, buckets));
+    listEntryChanges(lastBuckets, buckets).forEach(applyChange);
     lastBuckets = buckets;
-    return datesByHabitId.get(habitId) ?? NO_DATES;
+    const index = getIndex(habitId);
+    index.sortedDates ??= [...index.dates].sort();
+    return index.sortedDates;
   };
 }
 
