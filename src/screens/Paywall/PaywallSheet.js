@@ -1,3 +1,130 @@
-export function PaywallSheet() {
-  return null;
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useShowToast } from '../../context/ToastContext';
+import { useLegalLinks } from '../../hooks/useLegalLinks';
+import { selectIsPro } from '../../store/billing';
+import { PaywallHeader } from './PaywallHeader';
+import { ProductPicker } from './ProductPicker';
+import { describeUnreachableStore } from './purchaseNotices';
+import { useProducts } from './useProducts';
+import { usePurchaseActions } from './usePurchaseActions';
+
+const getFirstWord = text => text.split(' ')[0];
+
+/** Calls onClose with whether the account was upgraded, here or by a purchase verified later. */
+export function PaywallSheet({ quotaName, isVisible, onClose, onHidden }) {
+  const showToast = useShowToast();
+  const actions = usePurchaseActions();
+  const { products, hasFailed, reload } = useProducts();
+  const [chosenProduct, setChosenProduct] = useState(null);
+  const product = chosenProduct ?? products?.[0];
+  const isPro = useSelector(selectIsPro);
+  // A 402 can open the paywall before the app has learned that Pro has lapsed.
+  const [wasProOnOpen] = useState(isPro);
+  const isUpgraded = actions.isConfirmed || (isPro && !wasProOnOpen);
+  const notice =
+    actions.notice ?? (hasFailed ? describeUnreachableStore(actions.appStore.name) : null);
+  const decline = () => onClose(isUpgraded);
+
+  useEffect(() => {
+    if (isUpgraded && isVisible) {
+      showToast({ message: 'Welcome to Voice Do Pro. No more monthly limits.' });
+      onClose(true);
+    }
+  }, [isUpgraded, isVisible, onClose, showToast]);
+
+  return (
+    <BottomSheet
+      label="Voice Do Pro"
+      isVisible={isVisible}
+      onClose={decline}
+      onHidden={onHidden}
+      footer={
+        <>
+          {notice && <Notice {...notice} style={styles.notice} />}
+          <MainAction actions={actions} product={product} onReload={hasFailed ? reload : null} />
+          <PaywallLinks actions={actions} />
+        </>
+      }
+    >
+      <PaywallHeader quotaName={quotaName} onClose={decline} />
+      {!hasFailed && (
+        <ProductPicker products={products} selectedProduct={product} onSelect={setChosenProduct} />
+      )}
+    </BottomSheet>
+  );
 }
+
+function MainAction({ actions, product, onReload }) {
+  // Offering the products again could charge the user twice.
+  if (actions.isUnverified) {
+    return (
+      <Button
+        label="Check again"
+        isLoading={actions.runningAction !== null}
+        onPress={actions.verify}
+      />
+    );
+  }
+  if (onReload) {
+    return <Button label="Try again" onPress={onReload} />;
+  }
+  return (
+    <>
+      <Button
+        label="Continue"
+        disabled={!product}
+        isLoading={actions.runningAction === 'purchase'}
+        onPress={() => actions.purchase(product.id)}
+      />
+      <Text variant="detail" color="textMuted" align="center" style={styles.renewalTerms}>
+        Renews automatically{product && ` at ${product.displayPrice} a ${product.period}`} until you
+        cancel in {actions.appStore.name}.
+      </Text>
+    </>
+  );
+}
+
+function PaywallLinks({ actions }) {
+  const legalLinks = useLegalLinks();
+
+  return (
+    <View style={styles.links}>
+      <Button
+        label="Restore purchases"
+        variant="mutedLink"
+        isCompact
+        isLoading={actions.runningAction === 'restore'}
+        onPress={actions.restore}
+      />
+      {legalLinks.map(({ label, open }) => (
+        <Button
+          key={label}
+          role="link"
+          aria-label={label}
+          label={getFirstWord(label)}
+          variant="mutedLink"
+          isCompact
+          onPress={open}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: 8 },
+  renewalTerms: { paddingTop: 8 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 12,
+    marginVertical: -4,
+  },
+});

@@ -1,0 +1,212 @@
+import {
+  purchaseProduct,
+  restorePurchase,
+  selectIsPro,
+  selectPurchaseStatus,
+} from '../../src/store/billing';
+import { signOut } from '../../src/store/session';
+import { buildUsage } from '../support/builders';
+import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
+import { holdRoute } from '../support/holdRoute';
+import { HttpError } from '../support/HttpError';
+
+const VERIFY_ROUTE = 'POST /billing/verify';
+const PRODUCT_ID = 'app.voicedo.planner.pro.yearly';
+const PURCHASE = { store: 'appStore', purchaseToken: 'owned-token' };
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** Publishes no topic, so that the tests see only what the app refreshes by itself. */
+function answerVerifications(server, account, status = 'active') {
+  server.route(VERIFY_ROUTE, () => {
+    const tier = status === 'active' ? 'pro' : 'free';
+    account.user = { ...account.user, tier };
+    account.usage = buildUsage({ tier });
+    return { tier, status, productId: PRODUCT_ID, expiresAt: null };
+  });
+}
+
+function refuseVerifications(server, status, code) {
+  return server.route(VERIFY_ROUTE, () => {
+    throw new HttpError(status, code);
+  });
+}
+
+const createApp = options =>
+  createTestRuntime({ configureServer: answerVerifications, ...options });
+const purchase = app => app.dispatch(purchaseProduct(PRODUCT_ID));
+const countVerifications = app => app.server.listRequests(VERIFY_ROUTE).length;
+
+function reopenApp({ lifecycle }) {
+  lifecycle.setForeground(false);
+  lifecycle.setForeground(true);
+  return flushPromises();
+}
+
+async function waitForRetry() {
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+  await flushPromises();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a purchase resolves once the tier and the usage are refreshed', async () => {
+  const app = await createApp();
+
+  expect(await purchase(app)).toBe('active');
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
+test('a purchase is finished only after the server has verified it', async () => {
+  const app = await createApp();
+  const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
+  purchase(app);
+  await flushPromises();
+  expect(app.billing.finishedPurchases).toEqual([]);
+
+  await releaseResponse();
+
+  expect(app.billing.finishedPurchases).toHaveLength(1);
+});
+
+test('a purchase that the server reports as pending is not finished', async () => {
+  const app = await createApp();
+  answerVerifications(app.server, app.account, 'pending');
+
+  expect(await purchase(app)).toBe('pending');
+  expect(app.billing.finishedPurchases).toEqual([]);
+});
+
+test.each([
+  [409, 'purchase_belongs_to_another_account', 'otherAccount'],
+  [403, 'sandbox_purchase_not_allowed', 'sandbox'],
+  [400, 'invalid_purchase', 'invalid'],
+])('a purchase refused with %i %s is not finished', async (status, code, expectedStatus) => {
+  const app = await createApp();
+  refuseVerifications(app.server, status, code);
+
+  expect(await purchase(app)).toBe(expectedStatus);
+  expect(app.billing.finishedPurchases).toEqual([]);
+});
+
+test('an unverified purchase is retried until the store outage ends', async () => {
+  const app = await createApp();
+  const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
+  expect(await purchase(app)).toBe('unverified');
+  await waitForRetry();
+
+  endOutage();
+  await waitForRetry();
+
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
+test('an unverified purchase is verified as soon as the network returns', async () => {
+  const app = await createApp();
+  const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
+  await purchase(app);
+  app.networkStatus.setOnline(false);
+  await flushPromises();
+  endOutage();
+
+  app.networkStatus.setOnline(true);
+  await flushPromises();
+
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
+test('an unverified purchase is verified at the next launch', async () => {
+  const app = await createApp();
+  const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
+  await purchase(app);
+  await flushPromises();
+  endOutage();
+
+  const relaunchedApp = await app.relaunch();
+
+  expect(relaunchedApp.select(selectIsPro)).toBe(true);
+});
+
+test('finishing a verified purchase is retried after the app store failed', async () => {
+  const app = await createApp();
+  const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
+  purchase(app);
+  await flushPromises();
+  app.billing.setOutcome('unreachable');
+  await releaseResponse();
+
+  app.billing.setOutcome('succeed');
+  await waitForRetry();
+
+  expect(app.billing.finishedPurchases).toHaveLength(1);
+});
+
+test('a purchase made while the app was in the background is verified on return', async () => {
+  const app = await createApp();
+  app.billing.setOwnedPurchase(PURCHASE);
+
+  await reopenApp(app);
+
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
+test('an active purchase is not verified again on each return', async () => {
+  const app = await createApp();
+  await purchase(app);
+
+  await reopenApp(app);
+
+  expect(countVerifications(app)).toBe(1);
+});
+
+test("another account's purchase is not retried", async () => {
+  const app = await createApp();
+  refuseVerifications(app.server, 409, 'purchase_belongs_to_another_account');
+  await purchase(app);
+
+  await waitForRetry();
+  await reopenApp(app);
+
+  expect(countVerifications(app)).toBe(1);
+});
+
+test('a purchase that the store did not know yet is verified again on return', async () => {
+  const app = await createApp();
+  const endRefusal = refuseVerifications(app.server, 400, 'invalid_purchase');
+  await purchase(app);
+  endRefusal();
+
+  await reopenApp(app);
+
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
+test('a refund that the app store reports ends Pro', async () => {
+  const app = await createApp();
+  await purchase(app);
+  answerVerifications(app.server, app.account, 'inactive');
+
+  app.billing.revokePurchase();
+  await flushPromises();
+
+  expect(app.select(selectIsPro)).toBe(false);
+});
+
+test('a restore without a purchase sends no verification', async () => {
+  const app = await createApp();
+
+  expect(await app.dispatch(restorePurchase())).toBe('notFound');
+  expect(countVerifications(app)).toBe(0);
+});
+
+test('a verification that outlives its session leaves no status', async () => {
+  const app = await createApp();
+  const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
+  purchase(app);
+  await flushPromises();
+
+  await app.dispatch(signOut());
+  await releaseResponse();
+
+  expect(app.select(selectPurchaseStatus)).toBeNull();
+});

@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { QUOTAS, getResetDate } from '../../domain/subscription';
+import { useNow } from '../../hooks/useClock';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectUsage } from '../../store/usage';
+
+function describeReason(quotaName, usage) {
+  if (!quotaName) {
+    return 'Capture, plan and research without limits';
+  }
+  return `You've used this month's ${usage?.[quotaName].limit ?? 'free'} ${QUOTAS[quotaName].noun}`;
+}
+
+/** Why the paywall opened, and what Pro includes. quotaName is the limit that was reached, if any. */
+export function PaywallHeader({ quotaName, onClose }) {
+  const store = useStore();
+  const now = useNow();
+  const { formatMonthDay } = useFormatters();
+  // Read once, so that the text stays as it is while the sheet closes after an upgrade.
+  const [usage] = useState(() => selectUsage(store.getState()));
+  const resetDate = quotaName && usage ? getResetDate(usage, now) : null;
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="label" color="accent">
+            Voice Do Pro
+          </Text>
+          <Text role="heading" variant="sheetTitle">
+            {describeReason(quotaName, usage)}
+          </Text>
+        </View>
+        <IconButton icon={X} label="Not now" onPress={onClose} />
+      </View>
+      <Text color="textMuted" style={styles.explanation}>
+        {resetDate && `They reset on ${formatMonthDay(resetDate)}. `}
+        Adding tasks and habits by hand is always free.
+      </Text>
+      <View style={styles.benefits}>
+        {Object.values(QUOTAS).map(({ label }) => (
+          <View key={label} style={styles.benefit}>
+            <Icon icon={Check} color="accent" size={18} strokeWidth={2.5} />
+            <Text variant="bodyStrong" style={styles.benefitText}>
+              Unlimited {label.toLowerCase()}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  titles: { flex: 1, gap: 4 },
+  explanation: { marginTop: -8 },
+  benefits: { gap: 6, paddingBottom: 4 },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  benefitText: { flex: 1 },
+});
