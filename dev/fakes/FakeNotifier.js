@@ -1,3 +1,4 @@
+import { canRingAlarms } from '../../src/domain/alertProblems';
 import { Emitter } from './Emitter';
 
 const MAX_ALERT_COUNTS = { ios: 64, android: 450 };
@@ -8,6 +9,7 @@ export class FakeNotifier {
   #clock;
   #permissions;
   #presses = new Emitter();
+  #maxAlarmCount = Infinity;
 
   constructor(state, clock, permissions) {
     this.#state = state;
@@ -18,18 +20,26 @@ export class FakeNotifier {
 
   subscribeToPress = this.#presses.subscribe;
 
-  /** Gives each call its own osId, so that scheduling an alert twice shows as a duplicate. */
+  /** Only an iOS alarm gets a new osId each time; any other osId derives from alert.id. */
   schedule = async alert => {
-    const { pendingAlerts, scheduleCount, isNotifierRefusing } = this.#state.get();
-    if (isNotifierRefusing || pendingAlerts.length >= this.maxAlertCount) {
-      throw new Error(`The OS refused alert ${alert.id}; ${pendingAlerts.length} are pending`);
-    }
+    const isAlarm = alert.kind === 'alarm';
+    const permission = await this.permission();
+    const { platform, pendingAlerts, scheduleCount, isNotifierRefusing } = this.#state.get();
+    const hasNewId = isAlarm && platform === 'ios';
+    const osId = `${isAlarm ? 'alarm' : 'notification'}:${hasNewId ? scheduleCount : alert.id}`;
+    const otherAlerts = pendingAlerts.filter(pendingAlert => pendingAlert.osId !== osId);
     if (Date.parse(alert.fireAt) <= this.#clock.now()) {
       throw new Error(`fireAt (${alert.fireAt}) of alert ${alert.id} is in the past`);
     }
-    const osId = `os-alert-${scheduleCount + 1}`;
+    const alarmCount = otherAlerts.filter(({ kind }) => kind === 'alarm').length;
+    if (isAlarm && (!canRingAlarms(permission) || alarmCount >= this.#maxAlarmCount)) {
+      throw new Error(`The OS refused alarm ${alert.id}; ${alarmCount} are pending`);
+    }
+    if (isNotifierRefusing || otherAlerts.length >= this.maxAlertCount) {
+      throw new Error(`The OS refused alert ${alert.id}; ${otherAlerts.length} are pending`);
+    }
     this.#state.update({
-      pendingAlerts: [...pendingAlerts, { ...alert, osId }],
+      pendingAlerts: [...otherAlerts, { ...alert, osId }],
       scheduleCount: scheduleCount + 1,
     });
     return osId;
@@ -92,6 +102,11 @@ export class FakeNotifier {
   };
 
   setRefusing = isNotifierRefusing => this.#state.update({ isNotifierRefusing });
+
+  /** Stands in for AlarmKit's own limit on pending alarms. */
+  setMaxAlarmCount = maxAlarmCount => {
+    this.#maxAlarmCount = maxAlarmCount;
+  };
 
   #deliver = notification => {
     this.#state.removeWhere('notifications', delivered => delivered.id === notification.id);
