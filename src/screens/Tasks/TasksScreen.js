@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AlertWarning } from '../Alerts/AlertWarning';
 import { CAPTURE_BUTTONS_HEIGHT, CaptureButtons } from '../Capture/CaptureButtons';
 import { CaptureLinkHandler } from '../Capture/CaptureLinkHandler';
 import { CaptureStrip } from '../Capture/CaptureStrip';
@@ -28,6 +29,7 @@ export function TasksScreen({ navigation }) {
         <IconButton icon={Search} label="Search tasks" onPress={() => setQuery('')} />
         <IconButton icon={Plus} label="New task" onPress={() => navigation.navigate('NewTask')} />
       </TabHeader>
+      <AlertWarning />
       <CaptureStrip />
     </>
   );
