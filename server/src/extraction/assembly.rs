@@ -30,7 +30,11 @@ pub fn build_tasks(
         day_part: find_day_part_hint(chunks, clause),
         is_bare_alarm: reminder == Reminder::Alarm && !clause.has_words(),
     };
-    let selection = select_schedule(chunks, !starts_with_verb(all_chunks, clause));
+    let selection = select_schedule(
+        chunks,
+        !starts_with_verb(all_chunks, clause),
+        captured_at.date(),
+    );
     let alternatives = selection
         .alternatives
         .iter()
@@ -121,7 +125,9 @@ fn find_day_part_hint(chunks: &[Chunk], clause: &Clause) -> Option<DayPart> {
         .find_map(|chunk| match chunk.start.word() {
             "dinner" | "supper" | "bedtime" => Some(DayPart::Evening),
             "breakfast" => Some(DayPart::Morning),
-            _ if chunk.start.is_at(&WAKING_PHRASES) => Some(DayPart::Morning),
+            _ if chunk.start.is_at(&WAKING_PHRASES) && chunk.start.previous_word() != "the" => {
+                Some(DayPart::Morning)
+            }
             word => DayPart::from_word(word).filter(|_| word != "eve"),
         });
     title_hint.or(clause.is_wake_request.then_some(DayPart::Morning))

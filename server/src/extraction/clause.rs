@@ -67,7 +67,9 @@ impl Clause {
                     AUXILIARIES.contains(word) && word != "not" && self.word_count > 1;
                 self.has_auxiliary |=
                     chunk.start.previous_word().ends_with("'s") && PREDICATES.contains(word);
-                self.has_noun |= !is_verb(word) && !PARTICLES.contains(word);
+                let is_listed_verb = is_verb(word)
+                    && (self.word_count == 1 || matches!(chunk.start.previous_word(), "," | "and"));
+                self.has_noun |= !is_listed_verb && !PARTICLES.contains(word);
                 self.has_event_noun |= EVENT_NOUNS.contains(word);
             }
             ChunkKind::LeadIn(lead_in) if !self.has_words() => self.lead_in = Some(*lead_in),

@@ -15,7 +15,7 @@ phrase_set!(
     all right, good morning|afternoon|evening, you know, i mean|said|think|guess|suppose|reckon, let me see|think, let's see, what else,
     i was just? thinking that?, i just? remembered|realised|realized that?, by the way, btw, first of all, first off, at some point,
     before i forget, i almost|nearly forgot, while i remember, while i'm at it, after that, if possible, hang|hold on,
-    one|a|the? more|last|other|first|second|third|next thing is?, another thing, a? couple|few of? things, two|three|four things, last but not least,
+    one|a|the? more|last|other|first|second|third|next thing is?, another thing, my|the? jobs|tasks|plan|plans|priorities are|is to?, the thing is, a? couple|few of? things, two|three|four things, last but not least,
     can|could|would|will you|u, can|could|may i|we, would you mind, is it possible to, are you able to, go ahead and,
     i|i'd would? need|want|like|love you to, i was wondering if you could, if you could|can|would, do me a favor|favour and?,
     be sure to, help me to?, note to self, arrange to, how about, you need|have to, you should|must"

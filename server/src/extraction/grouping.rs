@@ -4,7 +4,7 @@ use super::chunks::{Chunk, Separator};
 use super::clause::Clause;
 use super::fillers::{LeadIn, is_non_task_word};
 use super::text::phrase_set;
-use super::vocabulary::{SUBJECT_PRONOUNS, SUBORDINATORS, is_verb};
+use super::vocabulary::{PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS, is_verb};
 use crate::tasks::Reminder;
 
 /// The most chunks in a heading such as "Things for the trip:".
@@ -35,7 +35,10 @@ pub fn group_clauses(chunks: &[Chunk], clauses: Vec<Clause>) -> Vec<Clause> {
                 prefix
             }
             None => match tasks.last_mut() {
-                Some(previous) if !joins_next && belongs_to_previous(chunks, previous, &clause) => {
+                Some(previous)
+                    if !joins_next
+                        && belongs_to_previous(chunks, previous, &clause, next.is_none()) =>
+                {
                     previous.extend_to(chunks, clause.range.end);
                     continue;
                 }
@@ -101,7 +104,15 @@ fn belongs_to_next(
                 .any(|chunk| chunk.start.word() == "so");
         let is_situation =
             is_remark(chunks, clause) && (previous.is_none() || !next.starts_sentence());
-        return is_situation
+        // "After work, call Jo"
+        let is_adverbial = !next.starts_sentence()
+            && clause.reminder.is_none()
+            && !clause.competes_with(next.schedule)
+            && clause.get_first_word(chunks).is_some_and(|word| {
+                word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS)
+            });
+        return is_adverbial
+            || is_situation
             || ends_in_colon
             || is_reason
                 && clause.reminder.is_none()
@@ -127,10 +138,16 @@ fn belongs_to_next(
     }
 }
 
-fn belongs_to_previous(chunks: &[Chunk], previous: &Clause, clause: &Clause) -> bool {
+fn belongs_to_previous(
+    chunks: &[Chunk],
+    previous: &Clause,
+    clause: &Clause,
+    is_last: bool,
+) -> bool {
     if clause.has_words() {
         let explains_alarm = !previous.has_words()
-            && clause.lead_in.is_some()
+            && (clause.lead_in.is_some() || is_last)
+            && clause.reminder.is_none()
             && clause.schedule.is_none()
             && (clause.separator == Some(Separator::Pause)
                 || clause.separator.is_none() && clause.lead_in == Some(LeadIn::Statement));

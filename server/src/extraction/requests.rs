@@ -9,6 +9,7 @@ const MAX_MODIFIER_COUNT: usize = 5;
 
 phrase_set!(
     NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?, remember|reminder|remainder me,
+    remind to me, remind m|met,
     be|get reminded|notified|alerted, need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up, give me a nudge"
 );
 phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
@@ -36,7 +37,8 @@ phrase_set!(
     DEVICE_MODIFIERS = "smoke|fire|car|burglar|house|security|door|monoxide|co|false|intruder|shop|office|panic|home"
 );
 phrase_set!(
-    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings|off"
+    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings|off,
+    serviced|fixed|repaired|installed|fitted|checked|tested|replaced"
 );
 phrase_set!(
     NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?, be|is? set up?, on|in my phone,
@@ -229,7 +231,7 @@ fn is_request_noun(cursor: Cursor) -> bool {
             && (ACTION_VERBS.contains(word)
                 || matches!(
                     word,
-                    "about" | "off" | "test" | "snooze" | "disable" | "silence"
+                    "about" | "to" | "from" | "off" | "test" | "snooze" | "disable" | "silence"
                 ))
             || matches!(
                 word,

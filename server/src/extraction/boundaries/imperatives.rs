@@ -8,7 +8,7 @@ use crate::extraction::vocabulary::{
     PEOPLE, TIME_WORDS, is_at_object, is_at_phrase_end, is_function_word, is_verb,
 };
 
-phrase_set!(ARTICLES = "the|my|a|an|our|his|their|some");
+phrase_set!(OBJECT_OPENERS = "the|my|a|an|our|his|their|some|it|them");
 phrase_set!(
     /// Action verbs that are also common nouns or adjectives: "a dentist visit", "the lesson plan".
     NOUN_CAPABLE_VERBS = "alert|answer|book|call|catch|change|charge|check|claim|clean|clear|close|complete|contact|cook|cut|deal,
@@ -58,7 +58,7 @@ pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
         && !word.ends_with("ing")
         && (!word.ends_with('s') || word.ends_with("ss") || PARTICLES.contains(next.word()))
         && word.starts_with(char::is_alphabetic)
-        && ARTICLES.contains(if PARTICLES.contains(next.word()) {
+        && OBJECT_OPENERS.contains(if PARTICLES.contains(next.word()) {
             next.step_forward().word()
         } else {
             next.word()

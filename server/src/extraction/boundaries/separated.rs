@@ -8,19 +8,21 @@ use crate::extraction::fillers::LeadIn;
 use crate::extraction::grouping::starts_with_verb;
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
-    DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PARTICLES, PREPOSITIONS,
-    SUBJECT_PRONOUNS, SUBORDINATORS,
+    DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PREPOSITIONS, SUBJECT_PRONOUNS,
+    SUBORDINATORS,
 };
 use crate::tasks::Reminder;
 
 phrase_set!(
-    /// Second verbs that finish the first one's task: "call Jo and ask about the keys".
-    pub CONTINUATIONS = "ask|see|check if|whether|what|when|how|where|why, find out, ask about|for, say,
-    let him|her|them know, tell|ask|wish|thank|remind|invite him|her|them"
+    /// Second verbs that finish the first one's task: "call Jo and tell her the news".
+    pub CONTINUATIONS = "let him|her|them know, say, tell|ask|wish|thank|remind|invite him|her|them"
 );
-phrase_set!(CONTACT_VERBS = "call|phone|ring|email|contact|text|message");
 phrase_set!(
-    CONTACT_PURPOSES = "make|schedule|book|get|set|cancel|confirm|change|reschedule up? an|a|the|my? appointment|reservation|booking"
+    CONTACT_VERBS = "call|phone|ring|email|contact|text|message|visit|see|meet|speak|talk|go"
+);
+phrase_set!(
+    CONTACT_PURPOSES = "ask|see|check if|whether|what|when|how|where|why, find out, ask about|for,
+    make|schedule|book|get|set|cancel|confirm|change|reschedule up? an|a|the|my? appointment|reservation|booking"
 );
 phrase_set!(
     ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at, go shopping"
@@ -159,10 +161,7 @@ fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
     };
     let is_open = !clause.has_trailing_schedule();
     // "wash, dry and fold the towels"
-    let shares_object = !clause.has_noun
-        && is_open
-        && !first_verb.start.is_at(&INTRANSITIVE_VERBS)
-        && (clause.word_count == 1 || is_verb_list(first_verb));
+    let shares_object = !clause.has_noun && is_open && !first_verb.start.is_at(&INTRANSITIVE_VERBS);
     // "print the form and sign it"
     let has_pronoun_object = matches!(verb.end.word(), "it" | "them")
         && (next.schedule.is_none() && next.word_count <= 3 || clause.reminder.is_some());
@@ -173,9 +172,4 @@ fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
     shares_object
         || verb.start.is_at(&CONTINUATIONS)
         || verb.start.previous_word() == "and" && (has_pronoun_object || is_purpose)
-}
-
-/// True for "wash, dry" and "pick up", and false for "buy paint".
-fn is_verb_list(first_verb: &Chunk) -> bool {
-    matches!(first_verb.end.word(), "," | "and") || PARTICLES.contains(first_verb.end.word())
 }

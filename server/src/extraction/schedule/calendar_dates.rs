@@ -1,7 +1,9 @@
-//! Parses days of a month: "March 3rd", "the 15th", "end of the month", "2027-03-15".
+//! Parses days of a month: "March 3rd", "the 15th", "end of the month".
 
 use super::dates::get_weekday;
-use super::{Day, DayOfMonth, Month, RANGE_WORDS, Schedule};
+use super::named_dates::parse_named_date;
+use super::numeric_dates::parse_numeric_date;
+use super::{Day, DayOfMonth, Month, RANGE_WORDS, Schedule, Year};
 use crate::extraction::text::numbers::{
     parse_cardinal, parse_digits, parse_ordinal, starts_with_digit,
 };
@@ -17,11 +19,7 @@ phrase_set!(
     /// Words that make the number before them a time or a quantity, and not a day.
     UNITS = "am|pm|o'clock|times|minutes|hours|days|weeks|miles|people|percent|dollars|pounds"
 );
-phrase_set!(CHRISTMAS_EVE = "christmas|xmas eve");
-phrase_set!(CHRISTMAS_DAY = "christmas|xmas day");
-phrase_set!(NEW_YEARS_EVE = "new year's|years eve");
-phrase_set!(NEW_YEARS_DAY = "new year's|years day");
-phrase_set!(VALENTINES_DAY = "valentine's|valentines day");
+phrase_set!(NEXT_YEAR = "next year");
 
 /// `is_expected` says that the preceding words announce a date, as "on" does.
 pub fn parse_calendar_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
@@ -29,20 +27,25 @@ pub fn parse_calendar_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day
         .try_parse(parse_month_then_day)
         .or_else(|| cursor.try_parse(|cursor| parse_day_then_month(cursor, is_expected)))
         .or_else(|| cursor.try_parse(|cursor| parse_numeric_date(cursor, is_expected)))
-        .or_else(|| (cursor.previous_word() == "on").then(|| parse_holiday(cursor))?)
+        .or_else(|| cursor.try_parse(parse_named_date))
 }
 
-/// Parses the month of "remind me in June".
-pub fn parse_whole_month(cursor: &mut Cursor) -> Option<Schedule> {
+/// Parses the month of "remind me in June" or "in June on the 5th".
+pub fn parse_whole_month(cursor: &mut Cursor, follows_request: bool) -> Option<Schedule> {
     let month = parse_month(cursor)
         .filter(|month| matches!(month, Month::Named { .. }) && is_at_phrase_end(*cursor))?;
-    Some(Schedule::from_day(Day::InMonth {
+    let has_day = cursor.word() == "on"
+        && cursor
+            .step_forward()
+            .peek(|cursor| parse_day_then_month(cursor, true))
+            .is_some();
+    (follows_request || has_day).then_some(Schedule::from_day(Day::InMonth {
         month,
         day: DayOfMonth::Unspecified,
     }))
 }
 
-fn build_date(year: Option<i32>, number: i32, day: i32) -> Day {
+pub fn build_date(year: Option<Year>, number: i32, day: i32) -> Day {
     Day::InMonth {
         month: Month::Named { number, year },
         day: DayOfMonth::Number(day),
@@ -50,8 +53,14 @@ fn build_date(year: Option<i32>, number: i32, day: i32) -> Day {
 }
 
 fn parse_month_then_day(cursor: &mut Cursor) -> Option<Day> {
+    cursor.skip_word(&["this", "next"]);
     let month = get_month_number(cursor.take_word())?;
-    cursor.skip_word(&["the"]);
+    cursor.try_parse(|cursor| {
+        cursor
+            .expect_word(&[","])
+            .and_then(|()| cursor.peek(parse_ordinal))
+    });
+    cursor.skip_word(&["the", "-"]);
     let day = parse_day_number(cursor)?;
     skip_range_end(cursor);
     Some(build_date(cursor.try_parse(parse_year), month, day))
@@ -76,7 +85,12 @@ fn parse_day_then_month(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
         return Some(Day::InMonth { month, day });
     }
     let is_announced = is_expected || has_article && starts_with_digit(start.word());
-    let is_day = is_ordinal
+    // "on the 18" is a day, as is "on 18", which cannot be an hour.
+    let is_cardinal_day = start.step_back().is_some_and(|previous| {
+        previous.word() == "on" && matches!(day, DayOfMonth::Number(13..))
+            || has_article && previous.previous_word() == "on"
+    });
+    let is_day = (is_ordinal || is_cardinal_day)
         && is_announced
         && (has_article || starts_with_digit(start.word()))
         && matches!(day, DayOfMonth::Number(_));
@@ -149,63 +163,17 @@ fn parse_month(cursor: &mut Cursor) -> Option<Month> {
     })
 }
 
-fn parse_year(cursor: &mut Cursor) -> Option<i32> {
-    cursor.skip_word(&[",", "of"]);
+fn parse_year(cursor: &mut Cursor) -> Option<Year> {
+    cursor.skip_word(&[",", "of", "-"]);
+    if cursor.skip_phrase(&NEXT_YEAR) {
+        return Some(Year::Next);
+    }
     let year = if cursor.skip_word(&["twenty"]) {
         2000 + parse_cardinal(cursor).filter(|years| (20..100).contains(years))?
     } else {
         parse_digits(cursor.take_word())?
     };
-    (2000..2100).contains(&year).then_some(year)
-}
-
-fn parse_numeric_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
-    let word = cursor.take_word();
-    let separator = word
-        .chars()
-        .find(|character| !character.is_ascii_digit())
-        .filter(|character| matches!(character, '/' | '-' | '.'))?;
-    let numbers: Vec<i32> = word
-        .split(separator)
-        .map(parse_digits)
-        .collect::<Option<_>>()?;
-    let (first, second, year) = match numbers[..] {
-        [year @ 1970..10_000, month @ 1..=12, day] => {
-            return Some(build_date(Some(year), month, day));
-        }
-        [first, second, year @ 2000..10_000] => (first, second, Some(year)),
-        [first, second, year @ 20..100] if separator == '/' => (first, second, Some(2000 + year)),
-        // "1/2 cup" and "24/7" are not dates.
-        [first, second]
-            if separator == '/' && is_at_phrase_end(*cursor) && (is_expected || word != "24/7") =>
-        {
-            (first, second, None)
-        }
-        _ => return None,
-    };
-    match (first, second) {
-        (1..=12, 13..=31) => Some(build_date(year, first, second)),
-        (13..=31, 1..=12) => Some(build_date(year, second, first)),
-        (1..=12, 1..=12) if first == second => Some(build_date(year, first, second)),
-        (1..=12, 1..=12) if is_expected || year.is_some() => Some(Day::Ambiguous),
-        _ => None,
-    }
-}
-
-fn parse_holiday(cursor: &mut Cursor) -> Option<Day> {
-    [
-        (&CHRISTMAS_EVE, 12, 24),
-        (&CHRISTMAS_DAY, 12, 25),
-        (&NEW_YEARS_EVE, 12, 31),
-        (&NEW_YEARS_DAY, 1, 1),
-        (&VALENTINES_DAY, 2, 14),
-    ]
-    .into_iter()
-    .find_map(|(phrases, month, day)| {
-        cursor
-            .skip_phrase(phrases)
-            .then(|| build_date(None, month, day))
-    })
+    (2000..2100).contains(&year).then_some(Year::Number(year))
 }
 
 fn get_month_number(word: &str) -> Option<i32> {

@@ -4,14 +4,13 @@ use super::calendar_dates::parse_calendar_date;
 use super::{Clock, MINUTES_PER_DAY, NOON};
 use crate::extraction::text::numbers::{parse_cardinal, parse_digits, starts_with_digit};
 use crate::extraction::text::{Cursor, phrase_set};
-use crate::extraction::vocabulary::is_at_phrase_end;
 
-phrase_set!(NOON_PHRASES = "12|twelve|12:00? o'clock? noon, high noon");
+phrase_set!(NOON_PHRASES = "12|twelve|12:00? o'clock? noon, high|this noon, noonish");
 phrase_set!(MIDNIGHT_PHRASES = "12|twelve|12:00? o'clock? midnight, mid night");
 phrase_set!(CURRENT_TIME = "the? current|same time, this same? time");
 phrase_set!(O_CLOCK = "o'clock, o '? clock");
-phrase_set!(AM = "am, a m, in the am");
-phrase_set!(PM = "pm, p m, in the pm");
+phrase_set!(AM = "am, a .? m, in the am");
+phrase_set!(PM = "pm, p .? m, in the pm");
 
 /// How much a form looks like a time without help from its context.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -65,8 +64,8 @@ fn parse_minutes_then_hour(cursor: &mut Cursor) -> Option<ClockForm> {
     let has_unit = cursor.skip_word(&["minutes", "minute", "mins"]);
     let is_past = cursor.skip_word(&["past", "after"]);
     let is_before = !is_past
-        && (cursor.skip_word(&["to"])
-            || is_fraction && cursor.skip_word(&["until", "of", "before"]));
+        && (cursor.skip_word(&["to", "before"])
+            || (is_fraction || has_unit) && cursor.skip_word(&["until", "of"]));
     if !(is_past || is_before || first_word == "half")
         || !(is_fraction || has_unit || minutes % 5 == 0)
     {
@@ -99,7 +98,7 @@ fn parse_minutes_then_hour(cursor: &mut Cursor) -> Option<ClockForm> {
         && !has_unit
         && minutes <= 12
         && hours_apart <= 4;
-    let evidence = if is_past || is_before && is_fraction {
+    let evidence = if is_past || is_before && (is_fraction || has_unit) {
         Evidence::Conclusive
     } else {
         Evidence::HourAndMinute.max(hour.evidence)
@@ -124,9 +123,10 @@ pub fn parse_hour_then_minutes(cursor: &mut Cursor) -> Option<ClockForm> {
         evidence = Evidence::Conclusive;
     }
     let minutes = hour * 60 + minute;
-    let clock = match parse_meridiem_offset(cursor) {
-        Some(offset) => {
-            evidence = Evidence::Conclusive;
+    let clock = match parse_meridiem(cursor) {
+        Some((offset, meridiem_evidence)) => {
+            evidence = evidence.max(meridiem_evidence);
+            cursor.skip_phrase(&O_CLOCK);
             Clock::Exact(if hour > 12 {
                 minutes
             } else {
@@ -179,6 +179,12 @@ fn parse_separate_numbers(cursor: &mut Cursor) -> Option<(i32, i32, Evidence)> {
         if cursor.skip_word(&["oh", "o", "zero"]) {
             return parse_cardinal(cursor).filter(|minute| *minute < 10);
         }
+        if cursor.skip_word(&["-", ","]) {
+            // "7-30 am" is a time, and "7-11 am" is a range.
+            return parse_digits(cursor.take_word()).filter(|minute| {
+                (15..60).contains(minute) && cursor.peek(parse_meridiem).is_some()
+            });
+        }
         cursor.skip_word(&[":"]);
         let is_padded = cursor.word().len() == 2;
         // The "15" of "at 7 15 March" and the "twenty" of "at 7 twenty first" are days.
@@ -194,11 +200,20 @@ fn parse_separate_numbers(cursor: &mut Cursor) -> Option<(i32, i32, Evidence)> {
     }))
 }
 
-fn parse_meridiem_offset(cursor: &mut Cursor) -> Option<i32> {
+/// Returns the minutes that am or pm adds. A single letter is weak evidence, given "flat 6a".
+fn parse_meridiem(cursor: &mut Cursor) -> Option<(i32, Evidence)> {
     if cursor.skip_phrase(&AM) {
-        return Some(0);
+        return Some((0, Evidence::Conclusive));
     }
-    let is_pm = cursor.skip_phrase(&PM)
-        || is_at_phrase_end(cursor.step_forward()) && cursor.skip_word(&["p"]);
-    is_pm.then_some(NOON)
+    if cursor.skip_phrase(&PM) {
+        return Some((NOON, Evidence::Conclusive));
+    }
+    cursor.try_parse(|cursor| {
+        cursor.token().filter(|token| !token.has_space_before)?;
+        match cursor.take_word() {
+            "a" => Some((0, Evidence::HourAndMinute)),
+            "p" => Some((NOON, Evidence::HourAndMinute)),
+            _ => None,
+        }
+    })
 }

@@ -5,10 +5,9 @@ use super::clock_forms::Evidence;
 use super::dates::parse_day;
 use super::durations::parse_relative_time;
 use super::recurrence::parse_recurrence;
-use super::times::{parse_day_part, parse_time};
+use super::times::{is_day_part_end, parse_day_part, parse_time};
 use super::{Context, DayPart, RANGE_WORDS, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
-use crate::extraction::vocabulary::is_at_phrase_end;
 
 phrase_set!(
     pub SCHEDULE_PREPOSITIONS = "sometime|early|later|starting|beginning? on|at|by|for|before|from|around,
@@ -49,7 +48,7 @@ pub fn parse_component(
 /// Parses the end of "set an alarm for the morning".
 fn parse_requested_day_part(cursor: &mut Cursor, context: Context) -> Option<DayPart> {
     (context.follows_request && cursor.skip_phrase(&FOR_THE)).then_some(())?;
-    parse_day_part(cursor, true).filter(|_| is_at_phrase_end(*cursor))
+    parse_day_part(cursor, true).filter(|_| is_day_part_end(*cursor))
 }
 
 fn parse_value(
@@ -69,8 +68,7 @@ fn parse_value(
         .try_parse(|cursor| parse_recurrence(cursor, context))
         .or_else(|| {
             cursor.try_parse(|cursor| {
-                (preposition == "in" && context.follows_request)
-                    .then(|| parse_whole_month(cursor))?
+                (preposition == "in").then(|| parse_whole_month(cursor, context.follows_request))?
             })
         })
         .or_else(|| {

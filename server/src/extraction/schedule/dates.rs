@@ -8,10 +8,10 @@ use crate::extraction::text::numbers::starts_with_digit;
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{DETERMINERS, is_at_phrase_end};
 
-phrase_set!(
-    TODAY = "later? on? today|today's, the? end of the? day|today, eod|cob, close of business|play"
-);
-phrase_set!(TOMORROW = "tomorrow|tomorrow's");
+phrase_set!(TODAY = "later? on? today|today's");
+phrase_set!(END_OF_DAY = "the? end of the? day|today, eod|cob, close of business|play");
+phrase_set!(END_OF_MONTH = "month end, eom");
+phrase_set!(TOMORROW = "tomorrow|tomorrow's, to morrow");
 phrase_set!(DAY_AFTER_TOMORROW = "the? day after tomorrow, overmorrow");
 phrase_set!(TONIGHT = "later? on? tonight|tonight's, to night, today night");
 phrase_set!(THIS_WEEKEND = "this|the coming|upcoming? weekend, this weekend's");
@@ -24,6 +24,7 @@ phrase_set!(WEEK_AFTER_NEXT = "the? week after next");
 phrase_set!(END_OF_WEEK = "the? end of the|this? week, eow");
 phrase_set!(END_OF_NEXT_WEEK = "the? end of next week");
 phrase_set!(NEXT_MONTH = "early? next month|month's");
+phrase_set!(NEXT = "the|this? next|following");
 phrase_set!(UPCOMING = "this|the? coming|upcoming, this week on?, this");
 phrase_set!(OF_THIS_WEEK = "of? this week");
 phrase_set!(OF_NEXT_WEEK = "of next week");
@@ -34,17 +35,30 @@ phrase_set!(THIS_DAY_PART = "later? on? this");
 ///
 /// `is_expected` says that the preceding words announce a date, as "on" does.
 pub fn parse_day(cursor: &mut Cursor, is_expected: bool) -> Option<Schedule> {
+    if cursor.skip_phrase(&END_OF_DAY) {
+        let named_day = cursor.try_parse(|cursor| {
+            cursor.skip_word(&["on"]);
+            parse_single_day(cursor, true)
+        });
+        return Some(Schedule::from_day(named_day.unwrap_or(Day::TODAY)));
+    }
     if let Some(day_part) = cursor.try_parse(parse_part_of_today) {
         return Some(Schedule {
             day_part: Some(day_part),
             ..Schedule::from_day(Day::TODAY)
         });
     }
-    let day = cursor
+    if let Some(schedule) = cursor.try_parse(parse_part_of_day) {
+        return Some(schedule);
+    }
+    parse_single_day(cursor, is_expected).map(Schedule::from_day)
+}
+
+fn parse_single_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
+    cursor
         .try_parse(|cursor| parse_calendar_date(cursor, is_expected))
         .or_else(|| cursor.try_parse(|cursor| parse_weekday_phrase(cursor, is_expected)))
-        .or_else(|| parse_relative_day(cursor, is_expected))?;
-    Some(Schedule::from_day(day))
+        .or_else(|| parse_relative_day(cursor, is_expected))
 }
 
 fn parse_part_of_today(cursor: &mut Cursor) -> Option<DayPart> {
@@ -55,6 +69,18 @@ fn parse_part_of_today(cursor: &mut Cursor) -> Option<DayPart> {
     DayPart::from_word(cursor.take_word())
 }
 
+/// Parses "the morning of the 14th".
+fn parse_part_of_day(cursor: &mut Cursor) -> Option<Schedule> {
+    cursor.skip_word(&["the"]);
+    let day_part = DayPart::from_word(cursor.take_word())?;
+    cursor.expect_word(&["of"])?;
+    let day = parse_single_day(cursor, true)?;
+    Some(Schedule {
+        day_part: Some(day_part),
+        ..Schedule::from_day(day)
+    })
+}
+
 fn parse_relative_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
     let in_days = |days| Day::FromToday { months: 0, days };
     let in_week = |week_offset, weekday| Day::InWeek {
@@ -63,6 +89,13 @@ fn parse_relative_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
     };
     let days = [
         (&TODAY, Day::TODAY),
+        (
+            &END_OF_MONTH,
+            Day::InMonth {
+                month: Month::Any,
+                day: DayOfMonth::Last,
+            },
+        ),
         (&TOMORROW, in_days(1)),
         (&DAY_AFTER_TOMORROW, in_days(2)),
         (&THIS_WEEKEND, Day::Weekend),
@@ -87,7 +120,7 @@ fn parse_relative_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
 }
 
 fn parse_weekday_phrase(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
-    let is_next = cursor.skip_word(&["next"]);
+    let is_next = cursor.skip_phrase(&NEXT);
     let is_expected = is_next || cursor.skip_phrase(&UPCOMING) || is_expected;
     let start = *cursor;
     let weekday = get_weekday(cursor.take_word().trim_end_matches("'s"))?;

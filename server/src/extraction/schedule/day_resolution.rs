@@ -3,7 +3,7 @@
 use jiff::Span;
 use jiff::civil::{Date, Weekday};
 
-use super::{Day, DayOfMonth, Month};
+use super::{Day, DayOfMonth, Month, Year};
 
 /// February 29th can be eight years away.
 const MAX_YEARS_AHEAD: i32 = 8;
@@ -58,7 +58,8 @@ pub fn resolve_day(day: Day, today: Date, is_time_ahead: bool) -> Option<Date> {
                 )
             };
             match year {
-                Some(year) => resolve_in_year(year),
+                Some(Year::Number(year)) => resolve_in_year(year),
+                Some(Year::Next) => resolve_in_year(i32::from(today.year()) + 1),
                 None => (0..=MAX_YEARS_AHEAD)
                     .filter_map(|years| resolve_in_year(i32::from(today.year()) + years))
                     .find(|date| *date >= today),

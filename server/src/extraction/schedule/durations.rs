@@ -1,5 +1,6 @@
 //! Parses durations and the dates built from them: "in half an hour", "a week from Friday".
 
+use super::clock_forms::{Evidence, parse_clock_form};
 use super::corrections::skip_correction_markers;
 use super::dates::parse_day;
 use super::{Day, Schedule};
@@ -27,6 +28,13 @@ pub enum Duration {
 
 /// Parses a duration from now. Without `is_expected`, as after "in", it must end in "from now".
 pub fn parse_relative_time(cursor: &mut Cursor, is_expected: bool) -> Option<Schedule> {
+    // "ten minutes to seven" is a clock time.
+    if cursor
+        .peek(parse_clock_form)
+        .is_some_and(|form| form.evidence == Evidence::Conclusive)
+    {
+        return None;
+    }
     let has_article = cursor.word() == "the";
     cursor.skip_phrase(&APPROXIMATIONS);
     let duration = parse_duration(cursor).filter(|_| is_expected || !has_article)?;
@@ -122,8 +130,10 @@ fn parse_term(cursor: &mut Cursor) -> Option<Duration> {
         .trim_end_matches('\'')
     {
         "second" | "sec" if unit.ends_with('s') => to_seconds(1.0),
-        "minute" | "min" => to_seconds(60.0),
+        "minute" | "min" | "m" => to_seconds(60.0),
         "hour" | "hr" => to_seconds(3600.0),
+        // "18h" may be a clock time.
+        "h" if amount <= 12.0 => to_seconds(3600.0),
         "day" => to_calendar(0.0, 1.0).or_else(|| to_seconds(SECONDS_PER_DAY)),
         "week" => to_calendar(0.0, 7.0),
         "fortnight" => to_calendar(0.0, 14.0),
@@ -135,6 +145,9 @@ fn parse_term(cursor: &mut Cursor) -> Option<Duration> {
 
 /// Parses "and a half".
 fn parse_added_fraction(cursor: &mut Cursor) -> Option<f64> {
+    if cursor.skip_word(&["1/2"]) {
+        return Some(0.5);
+    }
     cursor.expect_word(&["and"])?;
     cursor.skip_word(&["a"]);
     match cursor.take_word() {

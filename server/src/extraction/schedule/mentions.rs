@@ -8,7 +8,8 @@ use super::recurrence::is_recurrence_word;
 use super::{Day, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{
-    DETERMINERS, PREPOSITIONS, is_at_name, is_at_phrase_end, is_verb,
+    ACTION_VERBS, DETERMINERS, INTRANSITIVE_VERBS, PREPOSITIONS, is_at_name, is_at_phrase_end,
+    is_verb,
 };
 
 /// Bounds the work for a note that repeats one date.
@@ -149,20 +150,23 @@ fn judge_certainty(
                 && (is_verb(previous_word)
                     || DETERMINERS.contains(previous_word)
                     || PREPOSITIONS.contains(previous_word)));
-    if is_object && end.step_back()?.is_capitalized() && is_at_name(end) {
+    if is_object && is_part_of_name(start, end) {
         return None;
     }
     if !has_preposition && BLOCKING_WORDS.contains(previous_word) && !context.is_clause_start {
         return None;
     }
-    let is_possessive = end.previous_word().ends_with("'s") && !end.is_at_break();
-    let follows_determiner =
-        !has_preposition && DETERMINERS.contains(previous_word) && !is_at_phrase_end(end);
+    let is_possessive =
+        end.previous_word().ends_with("'s") && !end.is_at_break() && !context.is_clause_start;
+    let follows_verb = ACTION_VERBS.contains(previous_word)
+        && !INTRANSITIVE_VERBS.contains(previous_word)
+        && !context.is_clause_start
+        && !matches!(schedule.day, Some(Day::FromToday { .. }));
+    let modifies_noun = !has_preposition
+        && (follows_verb || DETERMINERS.contains(previous_word))
+        && !is_at_phrase_end(end);
     Some(
-        match (
-            is_possessive || follows_determiner,
-            schedule.has_exact_time(),
-        ) {
+        match (is_possessive || modifies_noun, schedule.has_exact_time()) {
             (true, false) => Certainty::Attributive,
             (true, true) => Certainty::Incidental,
             _ if matches!(previous_word, "for" | "to" | "until") && !context.is_clause_start => {
@@ -171,4 +175,10 @@ fn judge_certainty(
             _ => Certainty::Stated,
         },
     )
+}
+
+/// True for the date words of "Sunday Telegraph" and "The Day After Tomorrow".
+fn is_part_of_name(start: Cursor, end: Cursor) -> bool {
+    let is_title = start.is_capitalized() && matches!(start.word(), "the" | "high" | "midnight");
+    is_title || end.step_back().is_some_and(Cursor::is_capitalized) && is_at_name(end)
 }

@@ -1,7 +1,10 @@
 //! Picks the mentions that give a task's date and time. The others stay in its title.
 
+use jiff::civil::Date;
+
 use super::corrections::apply_correction;
-use super::{Certainty, Clock, Mention, NOON, Schedule};
+use super::day_resolution::resolve_day;
+use super::{Certainty, Clock, Day, Mention, NOON, Schedule};
 use crate::extraction::chunks::{Chunk, ChunkKind};
 
 #[derive(Default)]
@@ -14,7 +17,7 @@ pub struct Selection {
 }
 
 /// `is_event` says that the task names an event, which "Monday's" then dates, and not an action.
-pub fn select_schedule(chunks: &[Chunk], is_event: bool) -> Selection {
+pub fn select_schedule(chunks: &[Chunk], is_event: bool, today: Date) -> Selection {
     let mut mentions: Vec<(usize, &Mention)> = chunks
         .iter()
         .enumerate()
@@ -23,33 +26,38 @@ pub fn select_schedule(chunks: &[Chunk], is_event: bool) -> Selection {
     mentions.sort_by_key(|(_, mention)| std::cmp::Reverse(mention.certainty));
 
     let mut selection = Selection::default();
-    let mut primary: Option<(usize, Certainty)> = None;
-    for (index, mention) in mentions {
-        let merged = match primary {
-            None => {
-                (is_event || mention.certainty > Certainty::Attributive).then_some(mention.schedule)
+    if let Some((&(primary_index, primary), others)) = mentions.split_first()
+        && (is_event || primary.certainty > Certainty::Attributive)
+    {
+        selection.add_mention(primary_index, primary, primary.schedule);
+        let is_requested = primary.certainty == Certainty::Requested;
+        for &(index, mention) in others {
+            let can_complete = match mention.certainty {
+                Certainty::Attributive => !is_requested && (is_event || index < primary_index),
+                // "remind me at 5 to buy tickets for Friday" rings today.
+                Certainty::Incidental => !is_requested || is_event,
+                Certainty::Stated | Certainty::Requested => true,
+            };
+            let is_adjacent = index.abs_diff(primary_index) <= 2
+                && !chunks[index.midpoint(primary_index)].is_word();
+            let merged = selection
+                .schedule
+                .merge(mention.schedule)
+                .filter(|merged| can_complete && is_consistent(merged));
+            let restated = || {
+                merge_restated_day(selection.schedule, mention.schedule, today)
+                    .filter(|_| is_adjacent)
+            };
+            if let Some(schedule) = merged.or_else(restated) {
+                selection.add_mention(index, mention, schedule);
+            } else if is_requested && index < primary_index {
+                // "dentist on Friday at 3, remind me at 2" rings on Friday.
+                selection.schedule = selection.schedule.fill_from(Schedule {
+                    clock: None,
+                    day_part: None,
+                    ..mention.schedule
+                });
             }
-            Some((primary_index, certainty)) => {
-                let is_compatible = match mention.certainty {
-                    // "remind me at 5 to buy tickets for Friday" rings today.
-                    Certainty::Incidental => is_event || certainty != Certainty::Requested,
-                    Certainty::Attributive => {
-                        certainty != Certainty::Requested && (is_event || index < primary_index)
-                    }
-                    Certainty::Stated | Certainty::Requested => true,
-                };
-                selection
-                    .schedule
-                    .merge(mention.schedule)
-                    .filter(|merged| is_compatible && is_consistent(merged))
-            }
-        };
-        let Some(merged) = merged else { continue };
-        primary.get_or_insert((index, mention.certainty));
-        selection.schedule = merged;
-        selection.chunk_indices.push(index);
-        if selection.alternatives.is_empty() {
-            selection.alternatives.clone_from(&mention.alternatives);
         }
     }
     for (index, chunk) in chunks.iter().enumerate() {
@@ -60,6 +68,32 @@ pub fn select_schedule(chunks: &[Chunk], is_event: bool) -> Selection {
     }
     selection.chunk_indices.sort_unstable();
     selection
+}
+
+impl Selection {
+    fn add_mention(&mut self, index: usize, mention: &Mention, merged_schedule: Schedule) {
+        self.schedule = merged_schedule;
+        self.chunk_indices.push(index);
+        if self.alternatives.is_empty() {
+            self.alternatives.clone_from(&mention.alternatives);
+        }
+    }
+}
+
+/// Merges two names for one day, as in "March 1st, Monday at 6".
+fn merge_restated_day(first: Schedule, second: Schedule, today: Date) -> Option<Schedule> {
+    let (weekdays, with_weekday, with_date) = match (first.day?, second.day?) {
+        (_, Day::Weekdays(weekdays)) => (weekdays, second, first),
+        (Day::Weekdays(weekdays), _) => (weekdays, first, second),
+        _ => return None,
+    };
+    let date = resolve_day(with_date.day?, today, true)?;
+    with_date
+        .merge(Schedule {
+            day: None,
+            ..with_weekday
+        })
+        .filter(|_| weekdays.contains(date.weekday()))
 }
 
 /// False for the two mentions of "remind me tonight about the flight at 7am".

@@ -15,6 +15,10 @@ phrase_set!(
 phrase_set!(
     UNITS = "of|each|per|degrees|percent|dollars|pounds|euros|bucks|cents|miles|km|mph|minutes|hours|weeks|months|years|different|more"
 );
+phrase_set!(
+    TIMED_NOUNS =
+        "train|bus|ferry|flight|coach|appointment|meeting|class|call|show|showing|alarm|reminder"
+);
 phrase_set!(APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe");
 phrase_set!(TIME_SUFFIXES = "sharp|ish|exactly, or so, on the dot, at the latest");
 phrase_set!(
@@ -59,6 +63,11 @@ pub fn parse_time(cursor: &mut Cursor, required: Evidence, is_announced: bool) -
         Evidence::Colon => {
             required < Evidence::Colon
                 || is_round(form.clock) && !REFERENCE_WORDS.contains(previous_word)
+        }
+        Evidence::HourAndMinute
+            if matches!(previous_word, "the" | "my" | "a") && cursor.is_at(&TIMED_NOUNS) =>
+        {
+            true
         }
         _ if is_qualified => required < Evidence::Colon || cursor.word() == "in",
         Evidence::HourAndMinute
@@ -123,8 +132,12 @@ pub fn parse_day_part(cursor: &mut Cursor, is_expected: bool) -> Option<DayPart>
     let day_part = cursor.try_parse(|cursor| {
         let is_announced = cursor.skip_phrase(&DAY_PART_OPENERS);
         cursor.skip_word(&["early", "late", "mid"]);
-        let day_part = DayPart::from_word(cursor.take_word())?;
-        (is_expected || is_announced && is_at_phrase_end(*cursor)).then_some(day_part)
+        let day_part = match cursor.take_word() {
+            "am" => DayPart::Morning,
+            "pm" => DayPart::Afternoon,
+            word => DayPart::from_word(word).filter(|_| cursor.word() != "of")?,
+        };
+        (is_expected || is_announced && is_day_part_end(*cursor)).then_some(day_part)
     });
     day_part.or_else(|| {
         cursor.try_parse(|cursor| {
@@ -133,4 +146,9 @@ pub fn parse_day_part(cursor: &mut Cursor, is_expected: bool) -> Option<DayPart>
             is_timing.then_some(DayPart::Morning)
         })
     })
+}
+
+/// True after the day part of "at night" and "at night 10", and false in "at night school".
+pub fn is_day_part_end(cursor: Cursor) -> bool {
+    is_at_phrase_end(cursor) || cursor.peek(parse_clock_form).is_some()
 }

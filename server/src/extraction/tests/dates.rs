@@ -152,3 +152,24 @@ fn a_recurring_task_is_due_at_its_next_occurrence() {
 fn a_corrected_date_keeps_its_month() {
     assert_due(&[("rake leaves on March 5th, sorry, the 6th", "2027-03-06")]);
 }
+
+#[test]
+fn a_weekday_that_restates_a_date_does_not_move_it() {
+    assert_due(&[("rake leaves Feb 1, Monday at 6pm", "2027-02-01 18:00")]);
+}
+
+#[test]
+fn a_month_or_year_after_or_before_the_day_applies_to_it() {
+    assert_due(&[
+        ("rake leaves in March on the 5th", "2027-03-05"),
+        ("rake leaves on March 5th next year", "2028-03-05"),
+    ]);
+}
+
+#[test]
+fn a_part_of_a_named_day_is_on_that_day() {
+    assert_due(&[
+        ("rake leaves on the morning of the 14th", "2027-01-14 09:00"),
+        ("rake leaves by end of day Friday", "2027-01-15"),
+    ]);
+}

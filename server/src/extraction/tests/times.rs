@@ -159,3 +159,16 @@ fn numbers_that_only_look_like_times_set_none() {
         "Run for 30 minutes",
     ]);
 }
+
+#[test]
+fn a_reminder_time_takes_the_day_of_the_event_before_it() {
+    assert_due(&[("recital on Friday at 3, remind me at 2", "2027-01-15 14:00")]);
+}
+
+#[test]
+fn times_typed_without_spaces_are_understood() {
+    assert_due(&[
+        ("swim at7pm", "2027-01-10 19:00"),
+        ("swim tomorrow/6a", "2027-01-11 06:00"),
+    ]);
+}

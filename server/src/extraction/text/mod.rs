@@ -7,6 +7,7 @@ pub mod numbers;
 mod phrase_set;
 mod spelling;
 mod tokens;
+mod words;
 
 pub use cursor::Cursor;
 pub use phrase_set::PhraseSet;

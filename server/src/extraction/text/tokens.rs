@@ -3,13 +3,10 @@
 use std::borrow::Cow;
 
 use super::list_markers::{replace_inline_numbering, strip_bullet};
-use super::numbers::is_number_word;
 use super::phrase_set;
 use super::spelling::normalize_word;
+use super::words::{measure_word, starts_with_capitalized_word};
 use crate::extraction::vocabulary::can_open_sentence;
-
-/// Longer runs, in bytes, become several tokens, which keeps tokenizing linear.
-const MAX_WORD_LENGTH: usize = 64;
 
 phrase_set!(
     /// Abbreviations whose period never ends a sentence.
@@ -19,15 +16,6 @@ phrase_set!(
     /// Abbreviations whose period ends a sentence only before a capital letter.
     ABBREVIATIONS = "am|pm|st|ave|rd|appt|apt|dept|etc|inc|jr|sr|min|mins|hr|hrs|oz|lb|lbs,
     mon|tue|tues|wed|thu|thur|thurs|fri|sat|sun, jan|feb|mar|apr|jun|jul|aug|sep|sept|oct|nov|dec"
-);
-phrase_set!(
-    /// Words that are separate tokens even when typed directly after digits, as in "5pm".
-    NUMBER_SUFFIXES = "am|pm|o'clock|ish|noon|hr|hrs|hour|hours|min|mins|minute|minutes|days|weeks,
-    jan|feb|mar|apr|may|jun|jul|aug|sep|sept|oct|nov|dec"
-);
-phrase_set!(
-    HYPHENATED_PHRASES = "to-do|to-dos|wake-up|set-up|high-priority|medium-priority|low-priority,
-    top-priority|half-past|quarter-past|quarter-to|half-hour|half-an-hour|mid-morning|mid-afternoon"
 );
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -114,7 +102,11 @@ fn push_field<'a>(tokens: &mut Vec<Token<'a>>, field: &'a str, offset: usize, ne
         } else {
             measure_punctuation(rest, first, has_space_before)
         };
-        let word = normalize_word(&rest[..length]);
+        let is_number = first.is_ascii_digit();
+        let word = normalize_word(
+            rest[..length]
+                .trim_end_matches(|character| is_number && matches!(character, '.' | ':')),
+        );
         if &rest[length..] == "." && is_abbreviation(&rest[..length], &word, next_field) {
             length += 1;
         }
@@ -153,83 +145,6 @@ fn is_abbreviation(text: &str, word: &str, next_field: &str) -> bool {
     }
     next_field.starts_with(|c: char| c.is_lowercase() || c.is_ascii_digit())
         || next_word.ends_with("day") && next_word != "today"
-}
-
-/// Returns the byte length of the word at the start of `text`.
-fn measure_word(text: &str, is_field_start: bool) -> usize {
-    if is_field_start && (text.contains("://") || text.starts_with("www.")) {
-        return text.trim_end_matches(['.', ',', ';', '!', '?', ')']).len();
-    }
-    let length = measure_joined_run(text);
-    let run = &text[..length];
-    let number_length = run
-        .find(|c: char| !c.is_ascii_digit() && !matches!(c, ':' | '.'))
-        .unwrap_or(0);
-    if number_length > 0
-        && NUMBER_SUFFIXES.contains(&normalize_word(
-            run[number_length..].split('-').next().unwrap_or(""),
-        ))
-    {
-        return run[..number_length].trim_end_matches(['.', ':']).len();
-    }
-    match run.split_once('-') {
-        Some((head, tail)) if is_hyphen_separating(run, head, tail) => head.len(),
-        _ => length,
-    }
-}
-
-/// Measures letters and digits with the punctuation that joins them: "don't", "7.30", "a@b.com".
-fn measure_joined_run(text: &str) -> usize {
-    let mut previous = ' ';
-    for (index, character) in text.char_indices() {
-        if index >= MAX_WORD_LENGTH {
-            return index;
-        }
-        if !character.is_alphanumeric() && !('\u{300}'..='\u{36f}').contains(&character) {
-            let rest = &text[index + character.len_utf8()..];
-            let is_joining = match character {
-                '\'' | '’' | '-' | '_' | '/' => rest.starts_with(char::is_alphanumeric),
-                '@' | '&' => previous.is_alphabetic() && rest.starts_with(char::is_alphabetic),
-                '.' => {
-                    rest.starts_with(char::is_alphanumeric) && !starts_with_capitalized_word(rest)
-                }
-                ':' | ';' => {
-                    previous.is_ascii_digit() && rest.starts_with(|c: char| c.is_ascii_digit())
-                }
-                ',' => {
-                    previous.is_ascii_digit()
-                        && rest.bytes().take(4).take_while(u8::is_ascii_digit).count() == 3
-                }
-                _ => false,
-            };
-            if !is_joining {
-                return index;
-            }
-        }
-        previous = character;
-    }
-    text.len()
-}
-
-fn starts_with_capitalized_word(text: &str) -> bool {
-    let mut characters = text.chars();
-    characters.next().is_some_and(char::is_uppercase)
-        && characters.next().is_some_and(char::is_lowercase)
-}
-
-/// True for "twenty-five", "2-4pm" and "to-do"; false for "follow-up" and "2027-01-15".
-fn is_hyphen_separating(run: &str, head: &str, tail: &str) -> bool {
-    let starts_with_digit = |text: &str| text.starts_with(|c: char| c.is_ascii_digit());
-    let (head, tail_head) = (
-        normalize_word(head),
-        normalize_word(tail.split('-').next().unwrap_or("")),
-    );
-    let is_range =
-        (starts_with_digit(&head) || matches!(&*head, "am" | "pm")) && starts_with_digit(tail);
-    is_range && !tail.contains('-')
-        || is_number_word(&head) && is_number_word(&tail_head)
-        || matches!(&*tail_head, "minute" | "hour" | "ish")
-        || HYPHENATED_PHRASES.contains(&normalize_word(run))
 }
 
 fn measure_punctuation(text: &str, first: char, has_space_before: bool) -> (usize, TokenKind) {

@@ -22,6 +22,7 @@ phrase_set!(
     study|submit|subscribe|swap|sweep|take|talk|teach|tell|text|thank|thaw|throw|tidy|tighten|transfer,
     translate|trim|try|turn|unblock|unclog|uninstall|unload|unlock|unpack|unplug|unsubscribe|update,
     upgrade|upload|use|vacuum|verify|visit|vote|wake|walk|wash|watch|wear|weigh|wipe|wish|withdraw|write,
+    spend|nag|quit|locate|negotiate|obtain|redeem|reimburse|reinstall|replant|respray|retrieve|reupload|scrap,
     dm|whatsapp|venmo|marinate|rehearse|reconcile|recheck|resend|resubmit|inflate|refuel|jog|swim"
 );
 

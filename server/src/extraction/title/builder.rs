@@ -1,9 +1,7 @@
-//! Builds a title from the chunks that did not become fields.
+//! Joins the tokens of a title, and repairs the gaps that removed tokens leave.
 
-use super::chunks::{Chunk, ChunkKind};
-use super::fillers::LeadIn;
-use super::text::{Token, TokenKind, phrase_set};
-use super::vocabulary::{DETERMINERS, is_at_phrase_end, is_verb};
+use crate::extraction::text::{Token, TokenKind, phrase_set};
+use crate::extraction::vocabulary::is_verb;
 
 phrase_set!(
     ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if|after|before|during|this|next"
@@ -14,79 +12,18 @@ phrase_set!(
     DANGLING_WORDS = "is|are|it's|its|that's|which|that|for|at|to|of|and|so|with|from|be|will|about|it"
 );
 
-/// `field_indices` are the ascending indices of the date and time chunks that became fields.
-pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
-    let is_content = |(index, chunk): &(usize, &Chunk)| match &chunk.kind {
-        ChunkKind::Word => true,
-        ChunkKind::Schedule(mention) => {
-            !mention.kept_tokens.is_empty() || field_indices.binary_search(index).is_err()
-        }
-        ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
-            field_indices.binary_search(index).is_err()
-        }
-        _ => chunk.is_emoji(),
-    };
-    let last_content = chunks
-        .iter()
-        .enumerate()
-        .rfind(is_content)
-        .map_or(0, |(index, _)| index);
-
-    let mut title = TitleBuilder::default();
-    for (index, chunk) in chunks.iter().enumerate() {
-        let is_inside = title.has_word && index < last_content;
-        let tokens = chunk.get_tokens();
-        let is_kept = match &chunk.kind {
-            ChunkKind::Schedule(mention) if field_indices.binary_search(&index).is_ok() => {
-                title.remove_dangling_words(index >= last_content);
-                title.push_tokens(&tokens[mention.kept_tokens.clone()]);
-                false
-            }
-            ChunkKind::Word | ChunkKind::Schedule(_) | ChunkKind::Symbol => true,
-            ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
-                field_indices.binary_search(&index).is_err()
-            }
-            ChunkKind::Separator(_) => is_inside && !title.is_separator_redundant(tokens),
-            ChunkKind::Connective => is_inside && !title.ends_in_separator,
-            ChunkKind::LeadIn(LeadIn::Need)
-                if !title.has_word && index < last_content && chunks[index + 1].is_word() =>
-            {
-                title.push_tokens(&tokens[tokens.len() - 1..]);
-                continue;
-            }
-            ChunkKind::LeadIn(_) => {
-                is_inside && !matches!(chunks[index + 1].kind, ChunkKind::Request(_))
-            }
-            // The adjective of "sign the important papers" is part of the task.
-            ChunkKind::Priority(_) => {
-                DETERMINERS.contains(chunk.start.previous_word())
-                    && title.has_word
-                    && !is_at_phrase_end(chunk.end)
-            }
-            ChunkKind::Filler | ChunkKind::Request(_) => false,
-        };
-        if is_kept {
-            title.push_tokens(tokens);
-            title.ends_in_separator = chunk.get_separator().is_some();
-        } else {
-            title.has_gap = true;
-        }
-    }
-    title.finish()
-}
-
 #[derive(Default)]
-struct TitleBuilder<'a> {
+pub struct TitleBuilder<'a> {
     /// Each token, and whether a space goes before it.
     tokens: Vec<(&'a Token<'a>, bool)>,
-    has_word: bool,
+    pub has_word: bool,
     /// Tokens were dropped since the last one that was kept.
-    has_gap: bool,
-    ends_in_separator: bool,
+    pub has_gap: bool,
+    pub ends_in_separator: bool,
 }
 
 impl<'a> TitleBuilder<'a> {
-    fn push_tokens(&mut self, tokens: &'a [Token<'a>]) {
+    pub fn push_tokens(&mut self, tokens: &'a [Token<'a>]) {
         for token in tokens {
             let is_word = token.kind == TokenKind::Word;
             if matches!(&*token.word, ")" | "]")
@@ -111,7 +48,7 @@ impl<'a> TitleBuilder<'a> {
     }
 
     /// Whether `separator` would double the one that the title ends in, or interrupt a phrase.
-    fn is_separator_redundant(&self, separator: &[Token]) -> bool {
+    pub fn is_separator_redundant(&self, separator: &[Token]) -> bool {
         let is_punctuation = separator[0].kind != TokenKind::Word;
         let is_mid_phrase = self.tokens.last().is_some_and(|(token, _)| {
             matches!(
@@ -124,7 +61,7 @@ impl<'a> TitleBuilder<'a> {
     }
 
     /// Removes the "is" of "the party is on Friday".
-    fn remove_dangling_words(&mut self, is_title_end: bool) {
+    pub fn remove_dangling_words(&mut self, is_title_end: bool) {
         let is_dangling = |token: &Token| {
             token.kind == TokenKind::Pause
                 || DANGLING_WORDS.contains(&token.word) && token.word != "it"
@@ -137,7 +74,7 @@ impl<'a> TitleBuilder<'a> {
         {}
     }
 
-    fn finish(mut self) -> String {
+    pub fn finish(mut self) -> String {
         let is_meaningful = |token: &Token| match token.kind {
             TokenKind::Word => {
                 !DANGLING_WORDS.contains(&token.word)
@@ -163,13 +100,15 @@ impl<'a> TitleBuilder<'a> {
         text
     }
 
-    /// Turns "every day to take my pills" into "take my pills every day".
-    fn move_opening_adverbial(&mut self) {
-        if !self
-            .tokens
+    pub fn starts_with_adverbial(&self) -> bool {
+        self.tokens
             .first()
             .is_some_and(|(token, _)| ADVERBIAL_OPENERS.contains(&token.word))
-        {
+    }
+
+    /// Turns "every day to take my pills" into "take my pills every day".
+    fn move_opening_adverbial(&mut self) {
+        if !self.starts_with_adverbial() {
             return;
         }
         if let Some(index) = self
@@ -180,6 +119,8 @@ impl<'a> TitleBuilder<'a> {
             self.tokens[0].1 = true;
             self.tokens.rotate_left(index + 1);
             self.tokens.pop();
+            self.tokens
+                .pop_if(|(token, _)| token.kind == TokenKind::Pause);
         }
     }
 
@@ -201,18 +142,5 @@ impl<'a> TitleBuilder<'a> {
             self.tokens.remove(closing_index);
         }
         self.tokens.remove(0);
-    }
-}
-
-/// Capitalizes the first letter, except in a name such as "iPhone" or in an address.
-pub fn capitalize_title(title: &str) -> String {
-    let first_word = title.split(' ').next().unwrap_or("");
-    let is_verbatim = first_word.contains(char::is_uppercase)
-        || first_word.contains('@')
-        || first_word.contains("://");
-    let mut characters = title.chars();
-    match characters.next() {
-        Some(first) if !is_verbatim => first.to_uppercase().chain(characters).collect(),
-        _ => title.to_owned(),
     }
 }
