@@ -14,10 +14,11 @@ jest.mock('../../src/context/ThemeContext', () => ({
 test('on Android, pressing the time opens the system dialog and reports its result', async () => {
   const onChange = jest.fn();
   DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
-    onValueChange({}, new Date(2027, 0, 10, 7, 5)),
+    onValueChange({}, new Date('2027-01-10T07:05:00+09:00')),
   );
+  const adapters = createFakeAdapters({ timezone: 'Asia/Tokyo', uses24HourClock: true });
   await render(
-    <RuntimeContext value={{ adapters: createFakeAdapters({ uses24HourClock: true }) }}>
+    <RuntimeContext value={{ adapters }}>
       <DateTimePicker mode="time" value="19:00" accessibilityLabel="Time" onChange={onChange} />
     </RuntimeContext>,
   );

@@ -13,20 +13,17 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
 }));
 
-test('clock subscribers hear of a new time zone after the Hermes cache is reset', async () => {
-  const steps = [];
+test('the clock has the new time zone when its subscribers are called', async () => {
+  const observedTimezones = [];
   let timezone = 'America/New_York';
   mockNativeModule('VoiceDoDevice', { getClockSettings: () => ({ timezone }) });
-  mockNativeModule('VoiceDoTimezoneCache', {
-    resetCache: () => Promise.resolve().then(() => steps.push('reset')),
-  });
   const { clock } = createClockAndDevice();
-  clock.subscribe(() => steps.push(clock.getTimezone()));
+  clock.subscribe(() => observedTimezones.push(clock.getTimezone()));
 
   timezone = 'Europe/Lisbon';
   await emitNativeEvent('VoiceDoClockChanged');
 
-  expect(steps).toEqual(['reset', 'Europe/Lisbon']);
+  expect(observedTimezones).toEqual(['Europe/Lisbon']);
 });
 
 test('a system dialog on iOS is not a lifecycle change', () => {
@@ -87,6 +84,12 @@ test.each([
   ['time', '00:00'],
   ['time', '02:30'],
   ['time', '23:59'],
-])('the %s %s survives the system picker', (mode, value) => {
-  expect(convertFromPickerDate(mode, convertToPickerDate(mode, value))).toBe(value);
+])('the %s %s round-trips through the system picker', (mode, value) => {
+  const pickerDate = convertToPickerDate(mode, value, 'Pacific/Auckland');
+
+  expect(convertFromPickerDate(mode, pickerDate, 'Pacific/Auckland')).toBe(value);
+});
+
+test("the system picker gets the instant of a time in the clock's time zone", () => {
+  expect(convertToPickerDate('time', '19:00', 'Asia/Tokyo').getUTCHours()).toBe(10);
 });

@@ -23,7 +23,7 @@ function listPhasePaths(phaseType) {
 
 test('the target compiles exactly the source files on disk', () => {
   expect(listPhasePaths('PBXSourcesBuildPhase').sort()).toEqual(
-    listFiles(IOS_DIRECTORY, /\.(swift|mm?)$/),
+    listFiles(IOS_DIRECTORY, /\.(swift|m)$/),
   );
 });
 

@@ -13,17 +13,18 @@ import { convertFromPickerDate, convertToPickerDate } from './pickerValues';
  */
 export function DateTimePicker({ mode, value, onChange, accessibilityLabel, minuteInterval }) {
   const styles = useStyles();
-  const { device } = useAdapters();
+  const { clock, device } = useAdapters();
   const { formatLongDate, formatTime } = useFormatters();
   const formattedValue = mode === 'date' ? formatLongDate(value) : formatTime(value);
 
   function openDialog() {
+    const timezone = clock.getTimezone();
     DateTimePickerAndroid.open({
       mode,
-      value: convertToPickerDate(mode, value),
+      value: convertToPickerDate(mode, value, timezone),
       is24Hour: device.uses24HourClock(),
       minuteInterval,
-      onValueChange: (_event, date) => onChange(convertFromPickerDate(mode, date)),
+      onValueChange: (_event, date) => onChange(convertFromPickerDate(mode, date, timezone)),
     });
   }
 

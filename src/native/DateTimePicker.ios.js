@@ -1,5 +1,6 @@
 import SystemPicker from '@react-native-community/datetimepicker';
 import { StyleSheet } from 'react-native';
+import { useAdapters } from '../context/RuntimeContext';
 import { convertFromPickerDate, convertToPickerDate } from './pickerValues';
 
 /** @type {import('../adapters/device').DateTimePicker} */
@@ -11,12 +12,14 @@ export function DateTimePicker({
   theme,
   minuteInterval,
 }) {
+  const timezone = useAdapters().clock.getTimezone();
+
   return (
     <SystemPicker
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
-      value={convertToPickerDate(mode, value)}
-      onValueChange={(_event, date) => onChange(convertFromPickerDate(mode, date))}
+      value={convertToPickerDate(mode, value, timezone)}
+      onValueChange={(_event, date) => onChange(convertFromPickerDate(mode, date, timezone))}
       minuteInterval={minuteInterval}
       accessibilityLabel={accessibilityLabel}
       accentColor={theme.colors.accent}

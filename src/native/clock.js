@@ -13,10 +13,9 @@ function readSettings() {
 export function createClockAndDevice() {
   const settings = createObservable(readSettings());
 
-  subscribeToModuleEvent(NativeModules.VoiceDoDevice, 'VoiceDoClockChanged', async () => {
-    await NativeModules.VoiceDoTimezoneCache.resetCache();
-    settings.setValue(readSettings());
-  });
+  subscribeToModuleEvent(NativeModules.VoiceDoDevice, 'VoiceDoClockChanged', () =>
+    settings.setValue(readSettings()),
+  );
 
   return {
     clock: {
