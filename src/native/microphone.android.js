@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 
-/** Called after a gap in the signal. A phone's noise gate can cause one too, so Android is asked. */
-export function isMicrophoneLost() {
+/** Android keeps recording, in silence, while a call or another app has the microphone. */
+export function isMicrophoneSilenced() {
   return NativeModules.VoiceDoDevice.isRecordingSilenced();
 }

@@ -1,4 +1,4 @@
-/** Called after a gap in the signal. On iOS only an interruption causes one. */
-export function isMicrophoneLost() {
-  return true;
+/** iOS stops a recording that loses the microphone instead of silencing it. */
+export function isMicrophoneSilenced() {
+  return false;
 }

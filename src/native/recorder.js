@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid';
 import { createSound } from 'react-native-nitro-sound';
 import { createRecordingsDirectory, getRecordingPath } from './fileStore';
-import { isMicrophoneLost } from './microphone';
+import { isMicrophoneSilenced } from './microphone';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SIGNAL_TIMEOUT_MS = 1500;
@@ -29,18 +29,13 @@ function createRecordingSession({ onProgress, onInterrupt }) {
 
   function restartSignalTimer() {
     clearTimeout(signalTimer);
-    signalTimer = setTimeout(() => {
-      if (isMicrophoneLost()) {
-        onInterrupt();
-      } else {
-        restartSignalTimer();
-      }
-    }, SIGNAL_TIMEOUT_MS);
+    signalTimer = setTimeout(onInterrupt, SIGNAL_TIMEOUT_MS);
   }
 
   function handleProgress({ currentPosition, currentMetering }) {
     durationMs = currentPosition;
-    if (currentMetering > NO_SIGNAL_DECIBELS) {
+    // A noise gate or a headset that is still connecting also gives NO_SIGNAL_DECIBELS.
+    if (currentMetering > NO_SIGNAL_DECIBELS || !isMicrophoneSilenced()) {
       restartSignalTimer();
     }
     onProgress({ level: convertDecibelsToLevel(currentMetering), durationMs });
@@ -63,6 +58,8 @@ function createRecordingSession({ onProgress, onInterrupt }) {
     try {
       await sound.stopRecorder();
     } catch (error) {
+      // A failed stop leaves the library's progress timer running, and a second stop cancels it.
+      await sound.stopRecorder();
       // Android's MediaRecorder throws when it is stopped before it has encoded any audio.
       if (durationMs >= MIN_ENCODABLE_DURATION_MS) {
         throw error;
