@@ -18,17 +18,17 @@ function escapeHtml(text) {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }
 
+function rescheduleNotification({ notification: { id, title, body, data }, trigger }) {
+  return notifee.createTriggerNotification(
+    { id, title, body, data, android: NOTIFICATION_OPTIONS },
+    createTrigger(Number(trigger.timestamp)),
+  );
+}
+
 async function rescheduleNotifications(clock) {
-  for (const { notification, trigger } of await notifee.getTriggerNotifications()) {
-    const { id, title, body, data } = notification;
-    const timestamp = Number(trigger.timestamp);
-    if (timestamp > clock.now()) {
-      await notifee.createTriggerNotification(
-        { id, title, body, data, android: NOTIFICATION_OPTIONS },
-        createTrigger(timestamp),
-      );
-    }
-  }
+  const entries = await notifee.getTriggerNotifications();
+  const futureEntries = entries.filter(({ trigger }) => Number(trigger.timestamp) > clock.now());
+  await Promise.all(futureEntries.map(rescheduleNotification));
 }
 
 /** A force stop clears AlarmManager but not the stored alerts, so each launch sets them again. */
