@@ -6,6 +6,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeAdapters } from './src/native/createNativeAdapters';
 import { readAppConfig } from './src/native/readAppConfig';
+import { useNativeAppearance } from './src/native/useNativeAppearance';
 import { createRuntime } from './src/runtime';
 
 const { apiBaseUrl, googleWebClientId, legalUrls } = readAppConfig();
@@ -17,6 +18,8 @@ runtime.start();
 
 /** iOS passes pendingUrl when a link opens the app after Siri has already started JavaScript. */
 function Root({ pendingUrl }) {
+  useNativeAppearance(runtime.store);
+
   useEffect(() => {
     if (pendingUrl) {
       Linking.openURL(pendingUrl);
