@@ -27,7 +27,7 @@ use crate::{
     ai, billing, captures,
     config::{Config, Environment},
     events::{self, EventBus},
-    identity, mail, password_reset, request_log, research, routes,
+    identity, mail, password_reset, request, research, routes,
 };
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(30);
@@ -43,7 +43,7 @@ pub struct AppState {
     pub password_hasher: PasswordHasher,
     pub events: EventBus,
     pub ai: Arc<dyn ai::AiBackend>,
-    pub capture_queue: captures::CaptureQueue,
+    pub audio_budgets: captures::AudioBudgets,
     pub search: research::SearchClient,
     pub billing: billing::Stores,
     pub identity: identity::IdentityProviders,
@@ -87,7 +87,7 @@ impl Application {
             password_hasher: PasswordHasher::default(),
             events: EventBus::default(),
             ai: ai::create_backend(environment)?,
-            capture_queue: captures::CaptureQueue::default(),
+            audio_budgets: captures::AudioBudgets::default(),
             search: research::SearchClient::from_environment(environment)?,
             billing: billing::Stores::from_environment(environment)?,
             identity: identity::IdentityProviders::from_environment(environment)?,
@@ -112,7 +112,7 @@ impl Application {
             self.state.clone(),
             self.event_listener,
         ));
-        background_tasks.spawn(captures::run_worker(self.state.clone()));
+        background_tasks.spawn(captures::run_lease_recovery(self.state.clone()));
 
         let server_handle = self.server.handle();
         let mut server = tokio::spawn(self.server);
@@ -166,7 +166,7 @@ fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Resul
                     .add((header::CACHE_CONTROL, "no-store"))
                     .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff")),
             )
-            .wrap(from_fn(request_log::log_request))
+            .wrap(from_fn(request::log_request))
     });
     Ok(server
         .disable_signals()

@@ -6,6 +6,8 @@ use anyhow::{Context, anyhow, ensure};
 use ipnet::IpNet;
 use url::Url;
 
+use crate::http_client::is_web_url;
+
 const MIN_SESSION_SECRET_BYTES: usize = 32;
 const DEFAULT_POOL_SIZE: u32 = 10;
 
@@ -28,6 +30,15 @@ impl Environment {
     pub fn parse<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
         let parsed = self.get(name).map(str::parse).transpose();
         parsed.map_err(|error| anyhow!("{name} is invalid: {error}"))
+    }
+
+    pub fn parse_web_url(&self, name: &str) -> anyhow::Result<Option<Url>> {
+        let url: Option<Url> = self.parse(name)?;
+        ensure!(
+            url.as_ref().is_none_or(is_web_url),
+            "{name} must start with http:// or https://"
+        );
+        Ok(url)
     }
 }
 
@@ -59,13 +70,6 @@ impl Config {
             "SESSION_SECRET has {} bytes, but needs at least {MIN_SESSION_SECRET_BYTES}",
             session_secret.len()
         );
-        let public_url: Option<Url> = environment.parse("PUBLIC_URL")?;
-        if let Some(url) = &public_url {
-            ensure!(
-                matches!(url.scheme(), "http" | "https"),
-                "PUBLIC_URL ({url}) must start with http:// or https://"
-            );
-        }
         Ok(Self {
             database_url: environment.require("DATABASE_URL")?.to_owned(),
             database_pool_size: environment
@@ -76,7 +80,7 @@ impl Config {
                 .get("BIND_ADDRESS")
                 .unwrap_or("127.0.0.1:8080")
                 .to_owned(),
-            public_url,
+            public_url: environment.parse_web_url("PUBLIC_URL")?,
             trusted_proxies: match environment.get("TRUSTED_PROXIES") {
                 Some(list) => list
                     .split(',')

@@ -3,14 +3,12 @@
 
 use std::time::Duration;
 
-use anyhow::{Context, bail};
 use jsonwebtoken::{Algorithm, EncodingKey, Header, get_current_timestamp};
-use reqwest::{Client, RequestBuilder, Response, redirect};
-use serde::de::DeserializeOwned;
+use reqwest::Client;
 use serde_json::Value;
 use url::Url;
 
-use crate::config::Environment;
+use crate::{config::Environment, http_client::create_client};
 
 /// The iOS bundle id, which is also the Android package name.
 pub const BUNDLE_ID: &str = "app.voicedo.planner";
@@ -18,41 +16,15 @@ pub const BUNDLE_ID: &str = "app.voicedo.planner";
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(8);
 const JWT_LIFETIME_SECONDS: u64 = 300;
 
-pub fn build_http_client() -> anyhow::Result<Client> {
-    Ok(Client::builder()
-        .timeout(REQUEST_TIMEOUT)
-        .redirect(redirect::Policy::none())
-        .build()?)
+pub fn create_vendor_client() -> reqwest::Result<Client> {
+    create_client(REQUEST_TIMEOUT)
 }
 
 /// Reads the URL in the variable `name`, which overrides the vendor's `default_url`.
 pub fn read_url(environment: &Environment, name: &str, default_url: &str) -> anyhow::Result<Url> {
-    Ok(environment.parse(name)?.unwrap_or(default_url.parse()?))
-}
-
-/// Appends `path` to the path of `base_url`.
-pub fn build_url(base_url: &Url, path: &str) -> String {
-    format!("{}/{path}", base_url.as_str().trim_end_matches('/'))
-}
-
-/// Sends `request`. The error omits the URL, which can hold a purchase token.
-pub async fn send_request(request: RequestBuilder) -> anyhow::Result<Response> {
-    Ok(request.send().await.map_err(reqwest::Error::without_url)?)
-}
-
-/// Parses the body of a response of any status. The error omits the URL.
-pub async fn parse_body<T: DeserializeOwned>(response: Response) -> anyhow::Result<T> {
-    let status = response.status();
-    let body = response.json().await.map_err(reqwest::Error::without_url);
-    body.with_context(|| format!("unexpected body with status {status}"))
-}
-
-/// Parses the body of a 2xx response, and fails on any other status.
-pub async fn parse_success_body<T: DeserializeOwned>(response: Response) -> anyhow::Result<T> {
-    if !response.status().is_success() {
-        bail!("unexpected status {}", response.status());
-    }
-    parse_body(response).await
+    Ok(environment
+        .parse_web_url(name)?
+        .unwrap_or(default_url.parse()?))
 }
 
 /// A private key that a vendor issued to this server.

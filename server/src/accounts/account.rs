@@ -9,8 +9,8 @@ use crate::{
     app::AppState,
     error::{ApiError, ApiResult},
     events::Topic,
-    extract::Json,
     identity, rate_limit,
+    request::Json,
     types::{LocalTime, Timezone},
 };
 

@@ -4,24 +4,24 @@ use std::time::Duration;
 
 use actix_web::{get, web::Data};
 use serde::Serialize;
-use serde_json::Value;
 use utoipa::ToSchema;
 
 use super::{Session, User, get_user};
 use crate::{
     app::AppState,
-    billing, captures,
+    billing::{StoredSubscription, list_subscriptions},
+    captures::{ExportedCapture, list_captures},
     error::ApiResult,
-    extract::Json,
     focus::FocusSession,
     habits::{Habit, HabitCheck},
-    plans,
+    plans::Plan,
     rate_limit::RateLimit,
-    research,
+    request::Json,
+    research::{ResearchRun, list_runs},
     sync::list_records,
     tasks::Task,
     types::UtcTimestamp,
-    usage,
+    usage::{Usage, compute_usage},
 };
 
 /// An export holds the whole account in memory.
@@ -41,11 +41,11 @@ struct AccountExport {
     habits: Vec<Habit>,
     habit_checks: Vec<HabitCheck>,
     focus_sessions: Vec<FocusSession>,
-    plans: Value,
-    captures: Value,
-    research: Value,
-    usage: Value,
-    subscriptions: Value,
+    plans: Vec<Plan>,
+    captures: Vec<ExportedCapture>,
+    research: Vec<ResearchRun>,
+    usage: Usage,
+    subscriptions: Vec<StoredSubscription>,
 }
 
 /// Returns all of the user's data, without credentials.
@@ -64,10 +64,10 @@ pub(super) async fn export_account(
         habits: list_records(pool, user_id).await?,
         habit_checks: list_records(pool, user_id).await?,
         focus_sessions: list_records(pool, user_id).await?,
-        plans: plans::export_user_data(&state, user_id).await?,
-        captures: captures::export_user_data(&state, user_id).await?,
-        research: research::export_user_data(&state, user_id).await?,
-        usage: usage::export_user_data(&state, user_id).await?,
-        subscriptions: billing::export_user_data(&state, user_id).await?,
+        plans: list_records(pool, user_id).await?,
+        captures: list_captures(pool, user_id).await?,
+        research: list_runs(pool, user_id, None).await?,
+        usage: compute_usage(&state, user_id).await?,
+        subscriptions: list_subscriptions(pool, user_id).await?,
     }))
 }

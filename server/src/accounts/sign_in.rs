@@ -12,8 +12,8 @@ use super::{EmailAddress, Password, Session, User, get_user, user::create_email_
 use crate::{
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::{ClientIp, Json},
     rate_limit::RateLimit,
+    request::{ClientIp, Json},
     types::Timezone,
 };
 

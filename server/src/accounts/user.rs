@@ -57,7 +57,7 @@ pub async fn get_user(
                 work_start, work_end, timezone, billing_account_id, created_at
          FROM users WHERE id = $1",
         user_id,
-        state.ai.provider_name(),
+        state.ai.get_provider_name(),
     )
     .fetch_optional(executor)
     .await?

@@ -35,7 +35,7 @@ pub fn create_backend(environment: &Environment) -> anyhow::Result<Arc<dyn AiBac
 
 #[async_trait]
 impl AiBackend for ConfiguredBackend {
-    fn provider_name(&self) -> Option<&str> {
+    fn get_provider_name(&self) -> Option<&str> {
         self.provider_name.as_deref()
     }
 

@@ -5,8 +5,8 @@ use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 
 use super::AiError;
-use super::http::fetch_json;
 use super::model::Model;
+use crate::http_client::fetch_json;
 
 pub struct ChatPrompt {
     pub schema_name: &'static str,

@@ -2,8 +2,8 @@
 
 use actix_web::http::StatusCode;
 
-use super::http::RequestError;
 use crate::error::ApiError;
+use crate::http_client::RequestError;
 
 /// The messages go to the log and to API clients, so they never hold user or model text.
 #[derive(Debug, thiserror::Error)]

@@ -3,7 +3,6 @@
 mod backend;
 mod chat;
 mod error;
-pub(crate) mod http;
 mod model;
 mod ranking;
 mod research;
@@ -28,7 +27,7 @@ pub use transcription::Transcription;
 #[async_trait]
 pub trait AiBackend: Send + Sync {
     /// The outside service that the consent sheet names, if any model is configured.
-    fn provider_name(&self) -> Option<&str>;
+    fn get_provider_name(&self) -> Option<&str>;
 
     async fn transcribe_audio(&self, audio: Bytes) -> Result<Transcription, AiError>;
 

@@ -6,8 +6,10 @@ use anyhow::{Context, ensure};
 use reqwest::{Client, RequestBuilder};
 use url::Url;
 
-use super::http::{create_client, parse_base_url};
-use crate::{config::Environment, vendor_api::build_url};
+use crate::{
+    config::Environment,
+    http_client::{build_url, create_client},
+};
 
 const DEFAULT_TIMEOUT_SECONDS: u64 = 45;
 /// The maximum keeps a research run, with its retries, shorter than its usage reservation.
@@ -50,13 +52,14 @@ pub struct Models {
 impl Models {
     pub fn from_environment(environment: &Environment) -> anyhow::Result<Self> {
         let client = create_client(parse_timeout(environment)?)?;
-        let main_service = parse_base_url(environment, "AI_BASE_URL")?.map(|base_url| Service {
-            base_url,
-            api_key: environment.get("AI_API_KEY").map(str::to_owned),
-            client: client.clone(),
-        });
-        let transcription_service = match parse_base_url(environment, "AI_TRANSCRIPTION_BASE_URL")?
-        {
+        let main_service = environment
+            .parse_web_url("AI_BASE_URL")?
+            .map(|base_url| Service {
+                base_url,
+                api_key: environment.get("AI_API_KEY").map(str::to_owned),
+                client: client.clone(),
+            });
+        let transcription_service = match environment.parse_web_url("AI_TRANSCRIPTION_BASE_URL")? {
             // AI_API_KEY is never sent to another service.
             Some(base_url) => Some(Service {
                 base_url,

@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::AiError;
-use super::http::RequestError;
+use crate::http_client::RequestError;
 
 const MAX_RETRY_COUNT: u32 = 2;
 const FIRST_RETRY_DELAY: Duration = Duration::from_millis(500);

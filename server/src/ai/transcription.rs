@@ -6,9 +6,9 @@ use reqwest::multipart::{Form, Part};
 use serde::Deserialize;
 
 use super::AiError;
-use super::http::{RequestError, fetch_json};
 use super::model::Model;
 use super::text::normalize_line;
+use crate::http_client::{RequestError, fetch_json};
 
 /// Whole sentences that speech models produce for silence or noise, in lowercase.
 const SILENCE_SENTENCES: [&str; 12] = [

@@ -12,6 +12,7 @@ use uuid::Uuid;
 use super::subscription::{PRODUCT_IDS, Store, Subscription, SubscriptionStatus};
 use crate::{
     config::Environment,
+    http_client::{build_url, parse_body, parse_success_body, send_request},
     vendor_api::{self, BUNDLE_ID, SigningKey},
 };
 
@@ -72,7 +73,7 @@ impl AppStoreClient {
         };
         let key_id = environment.require("APP_STORE_KEY_ID")?;
         Ok(Some(Self {
-            http_client: vendor_api::build_http_client()?,
+            http_client: vendor_api::create_vendor_client()?,
             production_url: vendor_api::read_url(
                 environment,
                 "APP_STORE_BASE_URL",
@@ -103,21 +104,18 @@ impl AppStoreClient {
         let path = format!("inApps/v1/subscriptions/{transaction_id}");
         let claims =
             json!({ "iss": self.issuer_id, "aud": "appstoreconnect-v1", "bid": BUNDLE_ID });
-        let request = self.http_client.get(vendor_api::build_url(base_url, &path));
+        let request = self.http_client.get(build_url(base_url, &path));
         let request = request.bearer_auth(self.signing_key.sign_jwt(claims)?);
-        let response = vendor_api::send_request(request).await?;
+        let response = send_request(request).await?;
 
         if let StatusCode::BAD_REQUEST | StatusCode::NOT_FOUND = response.status() {
-            let ErrorResponse { error_code } = vendor_api::parse_body(response).await?;
+            let ErrorResponse { error_code } = parse_body(response).await?;
             if UNKNOWN_TRANSACTION_CODES.contains(&error_code) {
                 return Ok(None);
             }
             bail!("unexpected errorCode {error_code}");
         }
-        select_subscription(
-            transaction_id,
-            vendor_api::parse_success_body(response).await?,
-        )
+        select_subscription(transaction_id, parse_success_body(response).await?)
     }
 }
 

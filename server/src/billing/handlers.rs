@@ -14,8 +14,8 @@ use crate::{
     accounts::{self, Session, Tier},
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::Json,
     rate_limit::RateLimit,
+    request::Json,
     types::UtcTimestamp,
 };
 

@@ -11,19 +11,11 @@ mod service_account;
 mod stores;
 mod subscription;
 
-use serde_json::{Value, json};
+pub use repository::{StoredSubscription, list_subscriptions};
+pub use reverification::reverify_subscriptions;
+pub use stores::Stores;
 use utoipa_actix_web::service_config::ServiceConfig;
-use uuid::Uuid;
-
-pub use self::{reverification::reverify_subscriptions, stores::Stores};
-use crate::{app::AppState, error::ApiResult};
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config.service(handlers::verify_purchase);
-}
-
-pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<Value> {
-    Ok(json!(
-        repository::list_subscriptions(&state.pool, user_id).await?
-    ))
 }

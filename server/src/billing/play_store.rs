@@ -12,6 +12,7 @@ use super::{
 };
 use crate::{
     config::Environment,
+    http_client::{build_url, parse_body, parse_success_body, send_request},
     vendor_api::{self, BUNDLE_ID},
 };
 
@@ -63,7 +64,7 @@ impl PlayStoreClient {
             return Ok(None);
         };
         Ok(Some(Self {
-            http_client: vendor_api::build_http_client()?,
+            http_client: vendor_api::create_vendor_client()?,
             base_url: vendor_api::read_url(environment, "PLAY_BASE_URL", DEFAULT_URL)?,
             service_account: ServiceAccount::from_key_file(key_file)
                 .context("PLAY_SERVICE_ACCOUNT_KEY must be a service account's JSON key")?,
@@ -81,23 +82,18 @@ impl PlayStoreClient {
             .await?;
         let application_path = format!("androidpublisher/v3/applications/{BUNDLE_ID}");
         let path = format!("{application_path}/purchases/subscriptionsv2/tokens/{purchase_token}");
-        let request = self
-            .http_client
-            .get(vendor_api::build_url(&self.base_url, &path));
-        let response = vendor_api::send_request(request.bearer_auth(access_token)).await?;
+        let request = self.http_client.get(build_url(&self.base_url, &path));
+        let response = send_request(request.bearer_auth(access_token)).await?;
 
         if let StatusCode::BAD_REQUEST | StatusCode::NOT_FOUND | StatusCode::GONE =
             response.status()
         {
             // Requiring Google's error body tells its refusal from a proxy's error page.
-            let ErrorResponse { error } = vendor_api::parse_body(response).await?;
+            let ErrorResponse { error } = parse_body(response).await?;
             tracing::info!(code = error.code, "Google Play rejected a purchase token");
             return Ok(None);
         }
-        parse_purchase(
-            purchase_token,
-            vendor_api::parse_success_body(response).await?,
-        )
+        parse_purchase(purchase_token, parse_success_body(response).await?)
     }
 }
 

@@ -3,6 +3,7 @@
 use jiff::Timestamp;
 use serde::Serialize;
 use sqlx::{PgConnection, PgPool};
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::subscription::{
@@ -10,7 +11,7 @@ use super::subscription::{
 };
 use crate::{accounts::Tier, types::UtcTimestamp};
 
-#[derive(Serialize)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StoredSubscription {
     pub store: Store,

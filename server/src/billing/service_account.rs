@@ -9,7 +9,7 @@ use serde_json::json;
 use tokio::sync::RwLock;
 use url::Url;
 
-use crate::vendor_api::{self, SigningKey};
+use crate::{http_client::fetch_json, vendor_api::SigningKey};
 
 const SCOPE: &str = "https://www.googleapis.com/auth/androidpublisher";
 const GRANT_TYPE: &str = "urn:ietf:params:oauth:grant-type:jwt-bearer";
@@ -72,8 +72,7 @@ impl ServiceAccount {
         let assertion = self.signing_key.sign_jwt(claims)?;
         let form = [("grant_type", GRANT_TYPE), ("assertion", &assertion)];
         let request = http_client.post(self.token_url.clone()).form(&form);
-        let response = vendor_api::send_request(request).await?;
-        let body: TokenResponse = vendor_api::parse_success_body(response).await?;
+        let body: TokenResponse = fetch_json(request).await?;
         let usable_seconds = body.expires_in.saturating_sub(EXPIRY_MARGIN_SECONDS);
         Ok(AccessToken {
             value: body.access_token,

@@ -49,9 +49,9 @@ pub async fn store_outcome(
 
     if status == CaptureStatus::Done {
         sync::store_records(transaction, user.id, &tasks).await?;
-        usage::count(transaction, lease.reservation).await?;
+        usage::count_run(transaction, lease.reservation).await?;
     } else {
-        usage::release(transaction, lease.reservation).await?;
+        usage::release_run(transaction, lease.reservation).await?;
     }
     Ok(Some(status))
 }

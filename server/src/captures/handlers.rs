@@ -10,7 +10,7 @@ use super::{
     record::{Capture, find_capture},
     request::{NewCapture, TextCaptureRequest, VoiceCaptureRequest},
 };
-use crate::{accounts::Session, app::AppState, error::ApiResult, extract::Json, types::RecordId};
+use crate::{accounts::Session, app::AppState, error::ApiResult, request::Json, types::RecordId};
 
 /// Queues a note or a memo. The same id again changes nothing, unless that capture failed.
 #[utoipa::path(

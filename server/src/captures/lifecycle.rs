@@ -3,7 +3,7 @@
 use actix_web::web::Data;
 use anyhow::Context;
 use jiff::Timestamp;
-use sqlx::{Connection, PgConnection};
+use sqlx::{Connection, PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::{
@@ -33,11 +33,7 @@ pub async fn accept_capture(
     capture: NewCapture,
 ) -> ApiResult<Capture> {
     let audio_size = capture.audio.as_ref().map_or(0, |audio| audio.size);
-    let _memory_permit = state
-        .capture_queue
-        .upload_budget
-        .acquire_bytes(audio_size)
-        .await?;
+    let _memory_permit = state.audio_budgets.upload.acquire_bytes(audio_size).await?;
     let audio = match &capture.audio {
         Some(audio) => Some(
             tokio::fs::read(audio.file.path())
@@ -55,8 +51,7 @@ pub async fn accept_capture(
         return Ok(stored.capture);
     }
     let reservation =
-        usage::reserve_for_locked_user(&mut transaction, &user, Action::Capture, Timestamp::now())
-            .await?;
+        usage::reserve_run(&mut transaction, &user, Action::Capture, Timestamp::now()).await?;
     store_queued_capture(
         &mut transaction,
         user_id,
@@ -122,7 +117,7 @@ pub async fn delete_capture(state: &Data<AppState>, user_id: Uuid, id: &RecordId
     .fetch_optional(&mut *transaction)
     .await?;
     match reservation {
-        Some(reservation) => usage::release(&mut transaction, reservation).await?,
+        Some(reservation) => usage::release_run(&mut transaction, reservation).await?,
         None => mark_deleted(&mut transaction, user_id, id).await?,
     }
     commit_and_start_next(state, transaction, user_id).await?;
@@ -148,7 +143,7 @@ async fn mark_deleted(
 }
 
 /// Deletes the captures that finished more than `RETENTION_DAYS` ago, as `delete_capture` would.
-pub async fn purge_captures(state: &AppState) -> anyhow::Result<()> {
+pub async fn purge_captures(pool: &PgPool) -> anyhow::Result<()> {
     sqlx::query!(
         "WITH failed AS (
              DELETE FROM captures
@@ -158,7 +153,7 @@ pub async fn purge_captures(state: &AppState) -> anyhow::Result<()> {
          WHERE status = 'done' AND NOT deleted AND queued_at < now() - make_interval(days => $1)",
         RETENTION_DAYS,
     )
-    .execute(&state.pool)
+    .execute(pool)
     .await?;
     Ok(())
 }

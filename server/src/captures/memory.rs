@@ -8,18 +8,17 @@ const UPLOAD_BUDGET_BYTES: usize = 20 * 1024 * 1024;
 /// More than one user's three largest uploads, so no user can block the others.
 const TRANSCRIPTION_BUDGET_BYTES: usize = 64 * 1024 * 1024;
 
-/// The queue's state in this process. The budgets are separate so that a slow transcription
-/// service cannot block uploads.
-pub struct CaptureQueue {
-    pub(super) upload_budget: MemoryBudget,
-    pub(super) transcription_budget: MemoryBudget,
+/// The budgets are separate so that a slow transcription service cannot block uploads.
+pub struct AudioBudgets {
+    pub(super) upload: MemoryBudget,
+    pub(super) transcription: MemoryBudget,
 }
 
-impl Default for CaptureQueue {
+impl Default for AudioBudgets {
     fn default() -> Self {
         Self {
-            upload_budget: MemoryBudget(Semaphore::new(UPLOAD_BUDGET_BYTES)),
-            transcription_budget: MemoryBudget(Semaphore::new(TRANSCRIPTION_BUDGET_BYTES)),
+            upload: MemoryBudget(Semaphore::new(UPLOAD_BUDGET_BYTES)),
+            transcription: MemoryBudget(Semaphore::new(TRANSCRIPTION_BUDGET_BYTES)),
         }
     }
 }

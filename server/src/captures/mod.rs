@@ -5,6 +5,7 @@
 //! capture if fewer than three are processing. A queued capture therefore never waits for a poll.
 
 mod completion;
+mod export;
 mod handlers;
 mod lease;
 mod lifecycle;
@@ -13,11 +14,11 @@ mod record;
 mod request;
 mod worker;
 
+pub use export::{ExportedCapture, list_captures};
 pub use lifecycle::purge_captures;
-pub use memory::CaptureQueue;
-pub use record::export_user_data;
+pub use memory::AudioBudgets;
 use utoipa_actix_web::service_config::ServiceConfig;
-pub use worker::run_worker;
+pub use worker::run_lease_recovery;
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config

@@ -5,14 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    ai::AiError,
-    app::AppState,
-    error::ApiResult,
-    sync,
-    tasks::Task,
-    types::{RecordId, UtcTimestamp},
-};
+use crate::{ai::AiError, error::ApiResult, sync, tasks::Task, types::RecordId};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -112,30 +105,4 @@ pub async fn find_capture(
         capture,
         deleted: row.deleted,
     }))
-}
-
-#[derive(Serialize)]
-#[serde(rename_all = "camelCase")]
-struct ExportedCapture {
-    id: String,
-    kind: String,
-    status: String,
-    error: Option<String>,
-    text: Option<String>,
-    duration_sec: Option<i32>,
-    captured_at: UtcTimestamp,
-    timezone: String,
-}
-
-pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<serde_json::Value> {
-    let captures = sqlx::query_as!(
-        ExportedCapture,
-        r#"SELECT id, CASE WHEN duration_sec IS NULL THEN 'text' ELSE 'voice' END AS "kind!",
-                  status, error, text, duration_sec, captured_at, timezone
-           FROM captures WHERE user_id = $1 AND NOT deleted ORDER BY queued_at"#,
-        user_id,
-    )
-    .fetch_all(&state.pool)
-    .await?;
-    Ok(serde_json::json!(captures))
 }

@@ -11,7 +11,7 @@ use utoipa::ToSchema;
 
 use crate::{
     error::{ApiError, ApiResult},
-    extract::Json,
+    request::Json,
     types::{RecordId, Timezone, UtcTimestamp, define_text},
 };
 

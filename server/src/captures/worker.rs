@@ -27,7 +27,7 @@ const MAX_EXPIRED_LEASE_COUNT: i32 = 3;
 
 /// Takes over the captures of servers that stopped. All other work starts from
 /// `commit_and_start_next`.
-pub async fn run_worker(state: Data<AppState>) {
+pub async fn run_lease_recovery(state: Data<AppState>) {
     loop {
         if let Err(error) = recover_expired_leases(&state).await {
             tracing::error!(?error, "cannot recover expired capture leases");
@@ -97,8 +97,8 @@ async fn extract_capture_tasks(
 async fn transcribe_capture(state: &AppState, lease: &Lease) -> Result<String, CaptureError> {
     let audio_size = lease.audio_size.unwrap_or(0) as usize;
     let _memory_permit = state
-        .capture_queue
-        .transcription_budget
+        .audio_budgets
+        .transcription
         .acquire_bytes(audio_size)
         .await?;
     let audio = lease

@@ -18,7 +18,7 @@ use crate::{
     accounts::Session,
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::Json,
+    request::Json,
     scheduling::Interval,
 };
 

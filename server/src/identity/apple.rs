@@ -14,6 +14,7 @@ use super::{
 };
 use crate::{
     config::Environment,
+    http_client::{build_url, parse_body, parse_success_body, send_request},
     vendor_api::{self, BUNDLE_ID, SigningKey},
 };
 
@@ -46,8 +47,8 @@ impl AppleClient {
         };
         let key_id = environment.require("APPLE_SIGN_IN_KEY_ID")?;
         let base_url = vendor_api::read_url(environment, "APPLE_SIGN_IN_BASE_URL", ISSUER)?;
-        let http_client = vendor_api::build_http_client()?;
-        let keys_url = vendor_api::build_url(&base_url, "auth/keys");
+        let http_client = vendor_api::create_vendor_client()?;
+        let keys_url = build_url(&base_url, "auth/keys");
         let key_cache = KeyCache::new(http_client.clone(), keys_url);
         Ok(Some(Self {
             http_client,
@@ -86,14 +87,14 @@ impl AppleClient {
         ];
         let response = self.post_form("auth/token", &fields).await?;
         if response.status() == StatusCode::BAD_REQUEST {
-            let ErrorResponse { error } = vendor_api::parse_body(response).await?;
+            let ErrorResponse { error } = parse_body(response).await?;
             if error != "invalid_grant" {
                 return Err(anyhow!("the code exchange failed with {error}").into());
             }
             let message = "authorizationCode is expired, used or unknown".to_owned();
             return Err(IdentityError::InvalidCredential(message));
         }
-        let tokens: TokenResponse = vendor_api::parse_success_body(response).await?;
+        let tokens: TokenResponse = parse_success_body(response).await?;
         if self.verifier.verify_token(&tokens.id_token).await?.subject != subject {
             let message = "authorizationCode and identityToken name different users".to_owned();
             return Err(IdentityError::InvalidCredential(message));
@@ -116,9 +117,7 @@ impl AppleClient {
         let client_secret = self.signing_key.sign_jwt(claims)?;
         let mut form = vec![("client_id", BUNDLE_ID), ("client_secret", &client_secret)];
         form.extend(fields);
-        let request = self
-            .http_client
-            .post(vendor_api::build_url(&self.base_url, path));
-        vendor_api::send_request(request.form(&form)).await
+        let request = self.http_client.post(build_url(&self.base_url, path));
+        Ok(send_request(request.form(&form)).await?)
     }
 }

@@ -2,7 +2,7 @@
 
 use actix_web::http::StatusCode;
 
-use crate::error::ApiError;
+use crate::{error::ApiError, http_client::RequestError};
 
 pub enum IdentityError {
     InvalidCredential(String),
@@ -12,6 +12,12 @@ pub enum IdentityError {
 impl From<anyhow::Error> for IdentityError {
     fn from(cause: anyhow::Error) -> Self {
         Self::ProviderUnavailable(cause)
+    }
+}
+
+impl From<RequestError> for IdentityError {
+    fn from(cause: RequestError) -> Self {
+        Self::ProviderUnavailable(cause.into())
     }
 }
 

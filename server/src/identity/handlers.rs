@@ -12,7 +12,7 @@ use crate::{
     accounts::{self, SIGN_UP_LIMIT, SignInResponse},
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::{ClientIp, Json},
+    request::{ClientIp, Json},
     types::Timezone,
 };
 

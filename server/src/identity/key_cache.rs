@@ -10,7 +10,7 @@ use reqwest::{
 };
 use tokio::sync::{Mutex, RwLock};
 
-use crate::vendor_api;
+use crate::http_client::{parse_success_body, send_request};
 
 /// Applies when the response has no `max-age`.
 const DEFAULT_LIFETIME: Duration = Duration::from_secs(3600);
@@ -79,10 +79,10 @@ impl KeyCache {
     }
 
     async fn fetch_keys(&self) -> anyhow::Result<CachedKeys> {
-        let response = vendor_api::send_request(self.http_client.get(&self.url)).await?;
+        let response = send_request(self.http_client.get(&self.url)).await?;
         let lifetime = parse_max_age(response.headers()).unwrap_or(DEFAULT_LIFETIME);
         Ok(CachedKeys {
-            key_set: vendor_api::parse_success_body(response).await?,
+            key_set: parse_success_body(response).await?,
             // The keys must outlast the interval in which they cannot be fetched again.
             expires_at: Instant::now() + lifetime.max(2 * MIN_FETCH_INTERVAL),
         })

@@ -89,7 +89,7 @@ fn build_google_verifier(environment: &Environment) -> anyhow::Result<Option<Tok
         return Ok(None);
     };
     let jwks_url = vendor_api::read_url(environment, "GOOGLE_JWKS_URL", GOOGLE_JWKS_URL)?;
-    let key_cache = KeyCache::new(vendor_api::build_http_client()?, jwks_url.into());
+    let key_cache = KeyCache::new(vendor_api::create_vendor_client()?, jwks_url.into());
     Ok(Some(TokenVerifier::new(
         key_cache,
         &GOOGLE_ISSUERS,

@@ -12,8 +12,8 @@ use crate::{
     accounts::{self, EmailAddress, Password},
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::Json,
     rate_limit::RateLimit,
+    request::Json,
 };
 
 const WRONG_CODE_LIMIT: RateLimit = RateLimit {

@@ -7,15 +7,10 @@ mod request;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use self::code::ResetCodeHasher;
-use crate::app::AppState;
+pub use self::{code::ResetCodeHasher, repository::purge_reset_codes};
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config
         .service(request::request_password_reset)
         .service(confirm::confirm_password_reset);
-}
-
-pub async fn purge_reset_codes(state: &AppState) -> anyhow::Result<()> {
-    Ok(repository::delete_expired_codes(&state.pool).await?)
 }

@@ -82,7 +82,7 @@ pub async fn replace_credentials(
     Ok(())
 }
 
-pub async fn delete_expired_codes(pool: &PgPool) -> sqlx::Result<()> {
+pub async fn purge_reset_codes(pool: &PgPool) -> anyhow::Result<()> {
     sqlx::query!("DELETE FROM password_reset_codes WHERE expires_at <= now()")
         .execute(pool)
         .await?;

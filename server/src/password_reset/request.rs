@@ -11,9 +11,9 @@ use crate::{
     accounts::EmailAddress,
     app::AppState,
     error::{ApiError, ApiResult},
-    extract::Json,
     mail::Mailer,
     rate_limit::RateLimit,
+    request::Json,
 };
 
 const REQUEST_LIMIT: RateLimit = RateLimit {

@@ -27,11 +27,12 @@ pub async fn generate_draft(
     request.validate()?;
 
     let mut transaction = state.pool.begin().await?;
+    let user = lock_user(&mut transaction, user_id).await?;
     if let Some(plan) = repository::find_plan(&mut *transaction, user_id, &request.id).await? {
         return Ok(plan);
     }
     let reservation =
-        usage::reserve(&mut transaction, user_id, Action::Plan, Timestamp::now()).await?;
+        usage::reserve_run(&mut transaction, &user, Action::Plan, Timestamp::now()).await?;
     transaction.commit().await?;
 
     let result = async {
@@ -47,7 +48,7 @@ pub async fn generate_draft(
     }
     .await;
     if result.is_err() {
-        usage::release(&mut *state.pool.acquire().await?, reservation).await?;
+        usage::release_run(&mut *state.pool.acquire().await?, reservation).await?;
     }
     result
 }
@@ -65,7 +66,7 @@ async fn store_draft(
 
     // A concurrent request with the same id may have finished first.
     if let Some(plan) = repository::find_plan(&mut *transaction, user_id, &draft.id).await? {
-        usage::release(&mut transaction, reservation).await?;
+        usage::release_run(&mut transaction, reservation).await?;
         transaction.commit().await?;
         return Ok(plan);
     }
@@ -80,9 +81,9 @@ async fn store_draft(
     }
     sync::store_records(&mut transaction, user_id, std::slice::from_ref(&draft)).await?;
     match draft.outcome {
-        DraftOutcome::Counted => usage::count(&mut transaction, reservation).await?,
+        DraftOutcome::Counted => usage::count_run(&mut transaction, reservation).await?,
         DraftOutcome::Empty | DraftOutcome::Identical => {
-            usage::release(&mut transaction, reservation).await?
+            usage::release_run(&mut transaction, reservation).await?
         }
     }
     transaction.commit().await?;

@@ -13,7 +13,7 @@ use crate::{
     accounts::Session,
     app::AppState,
     error::ApiResult,
-    extract::{Json, Query},
+    request::{Json, Query},
     types::RecordId,
 };
 

@@ -5,7 +5,7 @@ mod repository;
 mod run;
 mod search;
 
-pub use repository::{export_user_data, purge_research};
+pub use repository::{ResearchRun, list_runs, purge_research};
 pub use search::SearchClient;
 use utoipa_actix_web::service_config::ServiceConfig;
 

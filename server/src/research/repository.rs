@@ -2,14 +2,13 @@
 //! was abandoned and retried cannot overwrite its successor.
 
 use serde::Serialize;
-use sqlx::{PgExecutor, types::Json};
+use sqlx::{PgExecutor, PgPool, types::Json};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::run::ResearchRequest;
 use crate::{
     ai::{ResearchFindings, ResearchSource, ResearchSubject},
-    app::AppState,
     error::{ApiError, ApiResult},
     types::{RecordId, UtcTimestamp},
     usage::{RESERVATION_LIFETIME, Reservation},
@@ -176,19 +175,13 @@ pub async fn delete_run(
 }
 
 /// Removes abandoned runs. Finished ones are removed with their task.
-pub async fn purge_research(state: &AppState) -> anyhow::Result<()> {
+pub async fn purge_research(pool: &PgPool) -> anyhow::Result<()> {
     sqlx::query!(
         "DELETE FROM research_runs
          WHERE findings IS NULL AND created_at < now() - make_interval(secs => $1)",
         RESERVATION_LIFETIME.as_secs_f64(),
     )
-    .execute(&state.pool)
+    .execute(pool)
     .await?;
     Ok(())
-}
-
-pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<serde_json::Value> {
-    Ok(serde_json::json!(
-        list_runs(&state.pool, user_id, None).await?
-    ))
 }

@@ -45,13 +45,9 @@ pub async fn run_research(
             None => {
                 let subject =
                     repository::get_subject(&mut *transaction, user_id, &request.task_id).await?;
-                let reservation = usage::reserve_for_locked_user(
-                    &mut transaction,
-                    &user,
-                    Action::Research,
-                    Timestamp::now(),
-                )
-                .await?;
+                let reservation =
+                    usage::reserve_run(&mut transaction, &user, Action::Research, Timestamp::now())
+                        .await?;
                 repository::insert_run(&mut *transaction, user_id, request, reservation).await?;
                 transaction.commit().await?;
                 break (subject, reservation);
@@ -96,10 +92,10 @@ async fn settle_run(
         Err(error) => Err(error.into()),
     };
     if result.is_ok() {
-        usage::count(&mut transaction, reservation).await?;
+        usage::count_run(&mut transaction, reservation).await?;
     } else {
         repository::delete_run(&mut *transaction, user_id, id, reservation).await?;
-        usage::release(&mut transaction, reservation).await?;
+        usage::release_run(&mut transaction, reservation).await?;
     }
     transaction.commit().await?;
 

@@ -9,11 +9,10 @@ use url::Url;
 use crate::{
     ai::{
         AiError, SearchResult,
-        http::{create_client, fetch_json, is_web_url, parse_base_url},
         text::{split_words, truncate_line},
     },
     config::Environment,
-    vendor_api::build_url,
+    http_client::{build_url, create_client, fetch_json, is_web_url},
 };
 
 const SEARCH_TIMEOUT: Duration = Duration::from_secs(15);
@@ -41,7 +40,7 @@ pub struct SearchClient {
 
 impl SearchClient {
     pub fn from_environment(environment: &Environment) -> anyhow::Result<Self> {
-        let base_url = parse_base_url(environment, "SEARCH_BASE_URL")?;
+        let base_url = environment.parse_web_url("SEARCH_BASE_URL")?;
         // Without a model, task titles would be sent to the search service for nothing.
         let has_model = environment.get("AI_RESEARCH_MODEL").is_some();
         Ok(Self {

@@ -13,7 +13,7 @@ use utoipa::ToSchema;
 use super::{Collection, Rejection, push::RejectedRecord};
 use crate::{
     error::ApiResult,
-    extract::{parse_json, read_json},
+    request::{parse_json, read_json},
     types::RecordId,
 };
 

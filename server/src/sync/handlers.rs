@@ -10,9 +10,9 @@ use crate::{
     accounts::Session,
     app::AppState,
     error::ApiResult,
-    extract::{Json, Query},
     focus::FocusSession,
     habits::{Habit, HabitCheck},
+    request::{Json, Query},
     sync::{self, Page, PullQuery, PushRequest, PushResult},
     tasks::Task,
 };
@@ -37,7 +37,9 @@ async fn pull_tasks(
     state: Data<AppState>,
     query: Query<PullQuery>,
 ) -> ApiResult<Json<Page<Task>>> {
-    sync::pull(&state, session.user_id, query.0).await.map(Json)
+    sync::pull_changes(&state, session.user_id, query.0)
+        .await
+        .map(Json)
 }
 
 /// Stores each of the tasks that is newer than its stored version.
@@ -48,7 +50,9 @@ async fn push_tasks(
     state: Data<AppState>,
     payload: Payload,
 ) -> ApiResult<Json<PushResult<Task>>> {
-    sync::push(&state, session.user_id, payload).await.map(Json)
+    sync::push_records(&state, session.user_id, payload)
+        .await
+        .map(Json)
 }
 
 /// Lists the habits that changed after a cursor.
@@ -59,7 +63,9 @@ async fn pull_habits(
     state: Data<AppState>,
     query: Query<PullQuery>,
 ) -> ApiResult<Json<Page<Habit>>> {
-    sync::pull(&state, session.user_id, query.0).await.map(Json)
+    sync::pull_changes(&state, session.user_id, query.0)
+        .await
+        .map(Json)
 }
 
 /// Stores each of the habits that is newer than its stored version.
@@ -70,7 +76,9 @@ async fn push_habits(
     state: Data<AppState>,
     payload: Payload,
 ) -> ApiResult<Json<PushResult<Habit>>> {
-    sync::push(&state, session.user_id, payload).await.map(Json)
+    sync::push_records(&state, session.user_id, payload)
+        .await
+        .map(Json)
 }
 
 /// Lists the habit checks that changed after a cursor.
@@ -81,7 +89,9 @@ async fn pull_habit_checks(
     state: Data<AppState>,
     query: Query<PullQuery>,
 ) -> ApiResult<Json<Page<HabitCheck>>> {
-    sync::pull(&state, session.user_id, query.0).await.map(Json)
+    sync::pull_changes(&state, session.user_id, query.0)
+        .await
+        .map(Json)
 }
 
 /// Stores each of the habit checks that is newer than its stored version.
@@ -92,7 +102,9 @@ async fn push_habit_checks(
     state: Data<AppState>,
     payload: Payload,
 ) -> ApiResult<Json<PushResult<HabitCheck>>> {
-    sync::push(&state, session.user_id, payload).await.map(Json)
+    sync::push_records(&state, session.user_id, payload)
+        .await
+        .map(Json)
 }
 
 /// Lists the focus sessions that changed after a cursor.
@@ -103,7 +115,9 @@ async fn pull_focus_sessions(
     state: Data<AppState>,
     query: Query<PullQuery>,
 ) -> ApiResult<Json<Page<FocusSession>>> {
-    sync::pull(&state, session.user_id, query.0).await.map(Json)
+    sync::pull_changes(&state, session.user_id, query.0)
+        .await
+        .map(Json)
 }
 
 /// Stores each of the focus sessions that is newer than its stored version.
@@ -114,5 +128,7 @@ async fn push_focus_sessions(
     state: Data<AppState>,
     payload: Payload,
 ) -> ApiResult<Json<PushResult<FocusSession>>> {
-    sync::push(&state, session.user_id, payload).await.map(Json)
+    sync::push_records(&state, session.user_id, payload)
+        .await
+        .map(Json)
 }

@@ -13,9 +13,9 @@ mod repository;
 
 pub use batch::PushRequest;
 pub use handlers::register_routes;
-pub use pull::{Page, PullQuery, pull};
+pub use pull::{Page, PullQuery, pull_changes};
 pub use purge::purge_records;
-pub use push::{PushResult, Rejection, push};
+pub use push::{PushResult, Rejection, push_records};
 pub use repository::{count_free_slots, find_records, list_records, store_records};
 use serde::{Serialize, de::DeserializeOwned};
 use sqlx::{FromRow, postgres::PgRow};

@@ -37,7 +37,7 @@ pub struct Page<R> {
     server_time: UtcTimestamp,
 }
 
-pub async fn pull<R: Collection>(
+pub async fn pull_changes<R: Collection>(
     state: &AppState,
     user_id: Uuid,
     query: PullQuery,

@@ -62,7 +62,7 @@ impl Rejection {
     }
 }
 
-pub async fn push<R: Collection>(
+pub async fn push_records<R: Collection>(
     state: &AppState,
     user_id: Uuid,
     payload: web::Payload,

@@ -5,10 +5,9 @@ mod report;
 mod reservation;
 
 pub use quota::Action;
-pub use report::export_user_data;
+pub use report::{Usage, compute_usage};
 pub use reservation::{
-    RESERVATION_LIFETIME, Reservation, count, purge_usage, release, reserve,
-    reserve_for_locked_user,
+    RESERVATION_LIFETIME, Reservation, count_run, purge_usage, release_run, reserve_run,
 };
 use utoipa_actix_web::service_config::ServiceConfig;
 

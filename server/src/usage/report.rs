@@ -11,7 +11,7 @@ use crate::{
     accounts::{Session, Tier, get_user},
     app::AppState,
     error::ApiResult,
-    extract::Json,
+    request::Json,
     types::{LocalDate, UtcTimestamp},
 };
 
@@ -37,20 +37,12 @@ pub struct UsageCounter {
 #[utoipa::path(responses((status = 200, body = Usage)))]
 #[get("/usage")]
 pub async fn get_usage(session: Session, state: Data<AppState>) -> ApiResult<Json<Usage>> {
-    Ok(Json(
-        compute_usage(&state, session.user_id, Timestamp::now()).await?,
-    ))
+    compute_usage(&state, session.user_id).await.map(Json)
 }
 
-pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<serde_json::Value> {
-    Ok(serde_json::json!(
-        compute_usage(state, user_id, Timestamp::now()).await?
-    ))
-}
-
-async fn compute_usage(state: &AppState, user_id: Uuid, now: Timestamp) -> ApiResult<Usage> {
+pub async fn compute_usage(state: &AppState, user_id: Uuid) -> ApiResult<Usage> {
     let user = get_user(state, &state.pool, user_id).await?;
-    let month = get_quota_month(&state.pool, user_id, &user.timezone, now).await?;
+    let month = get_quota_month(&state.pool, user_id, &user.timezone, Timestamp::now()).await?;
     let totals = sqlx::query!(
         r#"SELECT action AS "action: Action", count(*) AS "run_count!" FROM usage_runs
            WHERE user_id = $1 AND month = $2 AND status = 'counted' GROUP BY action"#,

@@ -5,14 +5,13 @@ use std::time::Duration;
 
 use actix_web::http::StatusCode;
 use jiff::{SignedDuration, Timestamp};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::quota::{Action, get_quota_month};
 use crate::{
-    accounts::{LockedUser, lock_user},
+    accounts::LockedUser,
     ai::AiError,
-    app::AppState,
     error::{ApiError, ApiResult},
     rate_limit::RateLimit,
     types::{LocalDate, UtcTimestamp},
@@ -35,19 +34,9 @@ const RETENTION_DAYS: i32 = 90;
 #[sqlx(transparent)]
 pub struct Reservation(i64);
 
-/// Locks the user's row, checks consent (403), the rate limits (429) and the quota (402), and takes
-/// a slot. Commit before an AI call.
-pub async fn reserve(
-    transaction: &mut PgConnection,
-    user_id: Uuid,
-    action: Action,
-    now: Timestamp,
-) -> ApiResult<Reservation> {
-    let user = lock_user(transaction, user_id).await?;
-    reserve_for_locked_user(transaction, &user, action, now).await
-}
-
-pub async fn reserve_for_locked_user(
+/// Checks consent (403), the rate limits (429) and the quota (402), and takes a slot. Commit before
+/// an AI call.
+pub async fn reserve_run(
     transaction: &mut PgConnection,
     user: &LockedUser,
     action: Action,
@@ -126,12 +115,18 @@ async fn check_free_limits(
 }
 
 /// Counts the run. Call it in the transaction that stores the run's result.
-pub async fn count(transaction: &mut PgConnection, reservation: Reservation) -> sqlx::Result<()> {
+pub async fn count_run(
+    transaction: &mut PgConnection,
+    reservation: Reservation,
+) -> sqlx::Result<()> {
     settle_reservation(transaction, reservation, "counted").await
 }
 
 /// Frees the slot of a run that gave no result.
-pub async fn release(connection: &mut PgConnection, reservation: Reservation) -> sqlx::Result<()> {
+pub async fn release_run(
+    connection: &mut PgConnection,
+    reservation: Reservation,
+) -> sqlx::Result<()> {
     settle_reservation(connection, reservation, "released").await
 }
 
@@ -150,12 +145,12 @@ async fn settle_reservation(
     Ok(())
 }
 
-pub async fn purge_usage(state: &AppState) -> anyhow::Result<()> {
+pub async fn purge_usage(pool: &PgPool) -> anyhow::Result<()> {
     sqlx::query!(
         "DELETE FROM usage_runs WHERE created_at < now() - make_interval(days => $1)",
         RETENTION_DAYS,
     )
-    .execute(&state.pool)
+    .execute(pool)
     .await?;
     Ok(())
 }

@@ -1,7 +1,7 @@
 //! The committed OpenAPI file, and what it promises about authentication.
 
 use serde_json::json;
-use voice_do_server::routes::generate_openapi;
+use voice_do_server::openapi::generate_openapi;
 
 use crate::support::{TestApp, TestResponse};
 

@@ -199,5 +199,5 @@ async fn purge_after_days(app: &TestApp, day_count: i32) {
         .execute(&app.pool)
         .await
         .unwrap();
-    purge_captures(&app.state).await.unwrap();
+    purge_captures(&app.pool).await.unwrap();
 }

@@ -111,13 +111,13 @@ async fn the_purge_removes_a_code_only_after_its_expiry() {
     let mut fixture = ResetFixture::spawn().await;
     fixture.request_code().await;
 
-    purge_reset_codes(&fixture.app.state).await.unwrap();
+    purge_reset_codes(&fixture.app.pool).await.unwrap();
     assert_eq!(list_code_hashes(&fixture.app).await.len(), 1);
 
     fixture
         .execute_sql("UPDATE password_reset_codes SET expires_at = now()")
         .await;
-    purge_reset_codes(&fixture.app.state).await.unwrap();
+    purge_reset_codes(&fixture.app.pool).await.unwrap();
     assert!(list_code_hashes(&fixture.app).await.is_empty());
 }
 

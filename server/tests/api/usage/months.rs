@@ -1,7 +1,10 @@
-//! The quota month. These tests call `reserve` directly to choose the time.
+//! The quota month. These tests call `reserve_run` directly to choose the time.
 
 use serde_json::json;
-use voice_do_server::usage::{self, Action};
+use voice_do_server::{
+    accounts::lock_user,
+    usage::{self, Action},
+};
 
 use crate::support::{TestApp, TestUser};
 
@@ -11,11 +14,12 @@ const LAST_MINUTE_OF_JANUARY: &str = "2091-02-01T04:59:00Z";
 /// Reserves research runs at `now` until the quota refuses one, and returns the reservations.
 async fn reserve_all_runs(app: &TestApp, user: &TestUser, now: &str) -> Vec<usage::Reservation> {
     let mut transaction = app.pool.begin().await.unwrap();
+    let user = lock_user(&mut transaction, user.id).await.unwrap();
     let mut reservations = Vec::new();
     let error = loop {
-        match usage::reserve(
+        match usage::reserve_run(
             &mut transaction,
-            user.id,
+            &user,
             Action::Research,
             now.parse().unwrap(),
         )
@@ -35,7 +39,9 @@ async fn exhaust_quota(app: &TestApp, user: &TestUser, now: &str) -> usize {
     let reservations = reserve_all_runs(app, user, now).await;
     let mut connection = app.pool.acquire().await.unwrap();
     for &reservation in &reservations {
-        usage::count(&mut connection, reservation).await.unwrap();
+        usage::count_run(&mut connection, reservation)
+            .await
+            .unwrap();
     }
     reservations.len()
 }

@@ -1,14 +1,12 @@
-//! HTTP plumbing for the AI and search services: one request with a bounded response size.
+//! Requests to outside services, bounded in time and in response size. No error holds a URL or a
+//! body, which can contain tokens and user text, so every error is safe to log.
 
 use std::time::{Duration, SystemTime};
 
-use anyhow::ensure;
 use reqwest::header::RETRY_AFTER;
 use reqwest::{Client, RequestBuilder, Response, StatusCode, redirect::Policy};
 use serde::de::DeserializeOwned;
 use url::Url;
-
-use crate::config::Environment;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_RESPONSE_BYTES: usize = 1024 * 1024;
@@ -35,7 +33,6 @@ impl From<reqwest::Error> for RequestError {
         if error.is_timeout() && !error.is_connect() {
             return Self::Timeout;
         }
-        // The URL of a search request contains a task title.
         Self::Connection(error.without_url())
     }
 }
@@ -49,28 +46,40 @@ pub fn create_client(timeout: Duration) -> reqwest::Result<Client> {
         .build()
 }
 
-pub fn parse_base_url(environment: &Environment, name: &str) -> anyhow::Result<Option<Url>> {
-    let base_url: Option<Url> = environment.parse(name)?;
-    ensure!(
-        base_url.as_ref().is_none_or(is_web_url),
-        "{name} must start with http:// or https://"
-    );
-    Ok(base_url)
+/// Appends `path` to the path of `base_url`.
+pub fn build_url(base_url: &Url, path: &str) -> String {
+    format!("{}/{path}", base_url.as_str().trim_end_matches('/'))
 }
 
 pub fn is_web_url(url: &Url) -> bool {
     matches!(url.scheme(), "http" | "https")
 }
 
+/// Returns the response, whatever its status.
+pub async fn send_request(request: RequestBuilder) -> Result<Response, RequestError> {
+    Ok(request.send().await?)
+}
+
 /// Sends `request` and parses the JSON body of a successful response.
 pub async fn fetch_json<T: DeserializeOwned>(request: RequestBuilder) -> Result<T, RequestError> {
-    let mut response = request.send().await?;
+    parse_success_body(send_request(request).await?).await
+}
+
+/// Parses the JSON body of a 2xx response, and fails on any other status.
+pub async fn parse_success_body<T: DeserializeOwned>(
+    response: Response,
+) -> Result<T, RequestError> {
     if !response.status().is_success() {
         return Err(RequestError::Status {
             status: response.status(),
             retry_after: read_retry_after(&response),
         });
     }
+    parse_body(response).await
+}
+
+/// Parses the JSON body of a response of any status.
+pub async fn parse_body<T: DeserializeOwned>(mut response: Response) -> Result<T, RequestError> {
     let mut body = Vec::new();
     while let Some(chunk) = response.chunk().await? {
         if body.len() + chunk.len() > MAX_RESPONSE_BYTES {
@@ -78,7 +87,6 @@ pub async fn fetch_json<T: DeserializeOwned>(request: RequestBuilder) -> Result<
         }
         body.extend_from_slice(&chunk);
     }
-    // The parser's message quotes the body, which must stay out of the log.
     serde_json::from_slice(&body).map_err(|_| RequestError::MalformedResponse)
 }
 

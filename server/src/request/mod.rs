@@ -1,0 +1,11 @@
+//! The extractors and middleware that all routes share.
+
+mod client_ip;
+mod json;
+mod log;
+mod parameters;
+
+pub use client_ip::ClientIp;
+pub use json::{Json, parse_json, read_json};
+pub use log::log_request;
+pub use parameters::{Query, create_path_config};
