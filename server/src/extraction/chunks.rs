@@ -4,6 +4,7 @@ use super::fillers::LeadIn;
 use super::requests::Request;
 use super::schedule::{Duration, Mention, Schedule};
 use super::text::{Cursor, Token};
+use super::vocabulary::RETRACTIONS;
 use crate::tasks::Priority;
 
 pub struct Chunk<'a> {
@@ -60,6 +61,12 @@ impl<'a> Chunk<'a> {
 
     pub fn is_emoji(&self) -> bool {
         matches!(self.kind, ChunkKind::Symbol) && self.start.word().starts_with(|character| matches!(character, '\u{2600}'..='\u{2668}' | '\u{2670}'..='\u{27bf}' | '\u{1f000}'..))
+    }
+
+    /// True for "no," and "scratch that", after which the speaker restates the task.
+    pub fn is_retraction(&self) -> bool {
+        let is_bare_no = self.start.word() == "no" && self.end.is_at_break();
+        self.is_word() && (is_bare_no || self.start.is_at(&RETRACTIONS))
     }
 
     pub fn is_word(&self) -> bool {

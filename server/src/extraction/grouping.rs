@@ -111,7 +111,16 @@ fn belongs_to_next(
             && clause.get_first_word(chunks).is_some_and(|word| {
                 word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS)
             });
+        // "Jarvis, set an alarm"
+        let is_address = previous.is_none()
+            && next.reminder.is_some()
+            && next.separator <= Some(Separator::Pause)
+            && clause.reminder.is_none()
+            && clause.schedule.is_none()
+            && clause.lead_in.is_none()
+            && (clause.word_count == 1 || !starts_with_verb(chunks, clause));
         return is_adverbial
+            || is_address
             || is_situation
             || ends_in_colon
             || is_reason
@@ -160,7 +169,11 @@ fn belongs_to_previous(
             && clause.separator == Some(Separator::Line)
             && clause.schedule.is_none()
             && !starts_with_verb(chunks, clause);
+        let is_restatement = clause
+            .get_first_word(chunks)
+            .is_some_and(Chunk::is_retraction);
         return explains_alarm
+            || is_restatement
             || is_list_item
             || is_infinitive && clause.reminder.is_none()
             || is_remark(chunks, clause);

@@ -14,13 +14,14 @@ phrase_set!(
 );
 phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
-    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, be woken|awakened|woke up?, give me a wakeup call, give me a wake up call,
+    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, wake up me, be woken|awakened|woke up?, give me a wakeup call, give me a wake up call,
     a? wake up call, a? wakeup call"
 );
 phrase_set!(
     SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
     need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book,
-    turn|switch|change|reset on?, make sure that?, fix an"
+    turn|switch|change|reset on?, make sure that?, fix an,
+    configure|initiate|prepare|register|insert|include|input|enter|provide|issue|plan|trigger|note|open|engage|select"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
@@ -133,9 +134,16 @@ fn skip_back_reference(cursor: &mut Cursor) -> Option<()> {
 fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
     let verb = cursor.word();
     cursor.expect_phrase(&SET_VERBS)?;
+    // "please do set an alarm"
+    if matches!(verb, "do" | "get" | "like" | "need" | "want") {
+        cursor.skip_word(&["set", "create", "make"]);
+    }
     cursor.skip_phrase(&SET_PARTICLES);
     skip_noun_openers(cursor);
-    if matches!(verb, "set" | "create" | "add" | "make" | "setup") && cursor.is_at(&WEAK_NOUNS) {
+    let is_alert = cursor.word() == "alert" && cursor.previous_word() == "an";
+    if is_alert
+        || matches!(verb, "set" | "create" | "add" | "make" | "setup") && cursor.is_at(&WEAK_NOUNS)
+    {
         return Some(if cursor.take_word() == "timer" {
             Reminder::Alarm
         } else {

@@ -10,7 +10,7 @@ use super::schedule::lead_times::parse_lead_time;
 use super::schedule::{Context, Mention, Schedule, parse_mention};
 use super::text::{Cursor, Token, TokenKind, phrase_set};
 use super::vocabulary::{
-    ACTION_VERBS, DETERMINERS, FIXED_EXPRESSIONS, is_at_object, is_at_phrase_end,
+    ACTION_VERBS, DETERMINERS, FIXED_EXPRESSIONS, RETRACTIONS, is_at_object, is_at_phrase_end,
 };
 use crate::tasks::Reminder;
 
@@ -90,7 +90,7 @@ impl Scanner {
     /// Tries the rules in order of precedence.
     fn parse_phrase(&mut self, cursor: &mut Cursor) -> Option<ChunkKind> {
         let is_clause_start = !self.is_in_title;
-        if cursor.skip_phrase(&FIXED_EXPRESSIONS) {
+        if cursor.skip_phrase(&FIXED_EXPRESSIONS) || cursor.skip_phrase(&RETRACTIONS) {
             return Some(ChunkKind::Word);
         }
         if cursor.try_parse(skip_destination).is_some() {

@@ -128,7 +128,8 @@ fn shares_request(chunks: &[Chunk], request: &Clause, task: &Clause) -> bool {
     } else {
         !request.has_trailing_schedule()
     };
-    !is_new_thought
+    request.reminder == Some(Reminder::Notification)
+        && !is_new_thought
         && is_parallel
         && starts_with_verb(chunks, request) == starts_with_verb(chunks, task)
 }

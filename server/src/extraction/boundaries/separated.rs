@@ -27,7 +27,6 @@ phrase_set!(
 phrase_set!(
     ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at, go shopping"
 );
-phrase_set!(RETRACTIONS = "no|nope, scratch|scrap that");
 
 /// Whether a new task starts at the chunk at `start`, which follows `clause` and a separator.
 pub fn starts_task(chunks: &[Chunk], clause: &Clause, start: usize, is_conjunction: bool) -> bool {
@@ -46,7 +45,7 @@ pub fn starts_task(chunks: &[Chunk], clause: &Clause, start: usize, is_conjuncti
                 || next.priority.is_some() && is_before_pause(chunks, &next));
         return opens_task || clause.competes_with(next.schedule) || has_second_priority;
     };
-    if first_word.start.is_at(&RETRACTIONS) || ends_mid_phrase(chunks, clause) {
+    if first_word.is_retraction() || ends_mid_phrase(chunks, clause) {
         return false;
     }
     if is_verb_after_separator(first_word, lists_things(chunks, clause)) {
@@ -95,13 +94,8 @@ fn ends_bare_request(
 /// True for "I need to, uh," and for "buy milk, no,", where the speaker is not done.
 fn ends_mid_phrase(chunks: &[Chunk], clause: &Clause) -> bool {
     let last = &chunks[clause.range.end - 1];
-    let is_retraction = last.start.is_at(&RETRACTIONS)
-        || last
-            .start
-            .step_back()
-            .is_some_and(|word| word.word() != "no" && word.is_at(&RETRACTIONS));
-    last.is_word()
-        && (is_retraction || matches!(last.start.word(), "to" | "the" | "a" | "my" | "because"))
+    last.is_retraction()
+        || last.is_word() && matches!(last.start.word(), "to" | "the" | "a" | "my" | "because")
 }
 
 fn is_before_pause(chunks: &[Chunk], fragment: &Clause) -> bool {
@@ -169,7 +163,10 @@ fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
     let is_purpose = is_open
         && (first_verb.start.is_at(&ERRANDS) && verb.start.is_at(&LIST_VERBS)
             || first_verb.start.is_at(&CONTACT_VERBS) && verb.start.is_at(&CONTACT_PURPOSES));
+    // "remind me to shower and shave at 6"
+    let is_bare_second_verb = clause.reminder.is_some() && is_open && next.word_count == 1;
     shares_object
+        || is_bare_second_verb
         || verb.start.is_at(&CONTINUATIONS)
         || verb.start.previous_word() == "and" && (has_pronoun_object || is_purpose)
 }

@@ -37,6 +37,7 @@ pub fn starts_task(chunks: &[Chunk], clause: &Clause) -> bool {
     let previous_word = previous.end.previous_word();
     let follows_field = is_trailing_field(previous);
     let follows_title = previous.is_word()
+        && !previous.is_retraction()
         && !SUBORDINATORS.contains(previous_word)
         && !LINKING_VERBS.contains(previous_word)
         || previous.is_emoji();

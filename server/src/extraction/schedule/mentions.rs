@@ -80,7 +80,7 @@ pub fn parse_components(cursor: &mut Cursor, context: Context) -> Option<(Schedu
     for _ in 0..MAX_COMPONENT_COUNT {
         let mut next = *cursor;
         if schedule.is_some() {
-            next.skip_word(&["um", "uh"]);
+            next.skip_word(&["um", "uh", "/"]);
             skip_repetition_marker(&mut next);
         }
         let component_start = next;

@@ -9,6 +9,8 @@ phrase_set!(
     through|around|near|during|without|between|via|re|regarding|as|per|than|towards|against|behind"
 );
 
+phrase_set!(pub RETRACTIONS = "no wait|sorry|actually, scratch|scrap that");
+
 phrase_set!(pub PARTICLES = "up|out|off|back|down|away");
 
 phrase_set!(
