@@ -100,7 +100,7 @@ function HabitDetails({ habit, navigation }) {
         </Text>
         <ScheduleLine habit={habit} variant="body" />
       </View>
-      <ReminderNotice reminder={habit.reminder} />
+      <ReminderNotice reminder={habit.reminder} time={habit.time} />
       <HabitStats history={history} />
       <HabitCalendar habit={habit} history={history} today={today} onCheck={checkDate} />
       <Text variant="detail" color="textMuted" align="center">

@@ -13,6 +13,7 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectIsHabitChecked, selectSortedHabits } from '../../store/habits';
 import { GUTTER } from '../../theme/metrics';
+import { AlertWarning } from '../Alerts/AlertWarning';
 import { HabitCard } from './HabitCard';
 import { HabitListMessage } from './HabitListMessage';
 
@@ -59,9 +60,12 @@ export function HabitsScreen({ navigation }) {
     <Screen
       isScrollable={false}
       header={
-        <HabitsHeader dueHabits={groups.today} today={today}>
-          <IconButton icon={Plus} label="New habit" onPress={openEditor} />
-        </HabitsHeader>
+        <>
+          <HabitsHeader dueHabits={groups.today} today={today}>
+            <IconButton icon={Plus} label="New habit" onPress={openEditor} />
+          </HabitsHeader>
+          <AlertWarning />
+        </>
       }
     >
       <FlashList

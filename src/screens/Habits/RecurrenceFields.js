@@ -31,7 +31,7 @@ function DayOption({ text, isSelected, ...props }) {
 }
 
 function WeekdayField({ control }) {
-  const { formatNarrowWeekday, formatShortWeekday } = useFormatters();
+  const { formatNarrowWeekday, formatLongWeekday } = useFormatters();
   const { field, fieldState } = useController({
     control,
     name: 'weekdays',
@@ -52,7 +52,7 @@ function WeekdayField({ control }) {
           <DayOption
             key={date}
             role="checkbox"
-            aria-label={formatShortWeekday(date)}
+            aria-label={formatLongWeekday(date)}
             text={formatNarrowWeekday(date)}
             isSelected={field.value.includes(index + 1)}
             onPress={() => toggleWeekday(index + 1)}

@@ -39,7 +39,7 @@ export function ReminderFields({ time, reminder, onChange }) {
           />
         </ChoicePicker>
       </RowGroup>
-      <ReminderNotice reminder={reminder} />
+      <ReminderNotice reminder={reminder} time={time} />
       <DateTimeSheet
         mode="time"
         title="Time"
