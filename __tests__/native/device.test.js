@@ -59,23 +59,35 @@ test('iOS background time ends when the work fails', async () => {
   expect(endTask).toHaveBeenCalledWith(beginTask.mock.lastCall[0]);
 });
 
-test('the Android headless task lasts until the work ends', async () => {
-  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-  const steps = [];
-  let headlessTask;
+/** Returns the promises of the headless tasks that the native module has started. */
+function mockHeadlessTasks() {
+  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockReset();
+  const headlessTasks = [];
   mockNativeModule('VoiceDoBackgroundTask', {
     async startHeadlessTask(taskKey) {
       const [, provideTask] = registerTask.mock.calls.find(([key]) => key === taskKey);
-      headlessTask = provideTask()().then(() => steps.push('task ended'));
+      headlessTasks.push(provideTask()());
     },
   });
+  return headlessTasks;
+}
 
-  await createAndroidTask().run(() =>
-    new Promise(setImmediate).then(() => steps.push('work ended')),
-  );
-  await headlessTask;
+test('the Android headless task lasts until the work ends', async () => {
+  const headlessTasks = mockHeadlessTasks();
 
-  expect(steps).toEqual(['work ended', 'task ended']);
+  createAndroidTask().run(() => new Promise(setImmediate).then(() => 'uploaded'));
+
+  expect(await headlessTasks[0]).toEqual([{ status: 'fulfilled', value: 'uploaded' }]);
+});
+
+test('work that never ends does not prolong a later Android headless task', async () => {
+  const headlessTasks = mockHeadlessTasks();
+  const backgroundTask = createAndroidTask();
+  backgroundTask.run(() => new Promise(() => {}));
+
+  backgroundTask.run(async () => 'synced');
+
+  expect(await headlessTasks[1]).toEqual([{ status: 'fulfilled', value: 'synced' }]);
 });
 
 test.each([

@@ -11,9 +11,16 @@ const TIMEZONE_TASK_DURATION_MS = 15_000;
  * @returns {import('../adapters/device').BackgroundTask}
  */
 export function createBackgroundTask() {
-  const pendingWork = new Set();
+  const unassignedWork = new Set();
 
-  AppRegistry.registerHeadlessTask(WORK_TASK_KEY, () => () => Promise.allSettled([...pendingWork]));
+  /** Work is assigned once, so one that never settles does not prolong every later headless task. */
+  function waitForUnassignedWork() {
+    const assignedWork = [...unassignedWork];
+    unassignedWork.clear();
+    return Promise.allSettled(assignedWork);
+  }
+
+  AppRegistry.registerHeadlessTask(WORK_TASK_KEY, () => waitForUnassignedWork);
   AppRegistry.registerHeadlessTask(
     TIMEZONE_TASK_KEY,
     () => () => new Promise(resolve => setTimeout(resolve, TIMEZONE_TASK_DURATION_MS)),
@@ -22,14 +29,14 @@ export function createBackgroundTask() {
   return {
     async run(work) {
       const workPromise = work();
-      pendingWork.add(workPromise);
+      unassignedWork.add(workPromise);
       NativeModules.VoiceDoBackgroundTask.startHeadlessTask(WORK_TASK_KEY).catch(error =>
         console.warn('Android refused background time; work continues without it', error),
       );
       try {
         await workPromise;
       } finally {
-        pendingWork.delete(workPromise);
+        unassignedWork.delete(workPromise);
       }
     },
   };
