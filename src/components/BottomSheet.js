@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../hooks/createStyleHook';
@@ -14,9 +15,14 @@ const DISMISS_DRAG_DISTANCE = 24;
 export function BottomSheet({ title, label = title, footer, children, ...overlayProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dragStartY = useRef(0);
+
+  function startDrag({ nativeEvent }) {
+    dragStartY.current = nativeEvent.pageY;
+  }
 
   function closeIfDraggedDown({ nativeEvent }) {
-    if (nativeEvent.locationY > DISMISS_DRAG_DISTANCE) {
+    if (nativeEvent.pageY - dragStartY.current > DISMISS_DRAG_DISTANCE) {
       overlayProps.onClose();
     }
   }
@@ -31,6 +37,7 @@ export function BottomSheet({ title, label = title, footer, children, ...overlay
       >
         <View
           onStartShouldSetResponder={() => true}
+          onResponderGrant={startDrag}
           onResponderRelease={closeIfDraggedDown}
           style={styles.handleArea}
         >

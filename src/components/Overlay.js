@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
@@ -22,6 +22,9 @@ export function Overlay({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
+  // onModalHide precedes UIKit's dismissal, and a modal that opens in between never appears.
+  const hiddenHandler =
+    Platform.OS === 'ios' && !isInline ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
@@ -30,7 +33,7 @@ export function Overlay({
       coverScreen={!isInline}
       onBackButtonPress={onClose}
       onModalShow={onShown}
-      onModalHide={onHidden}
+      {...hiddenHandler}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={MOTION_DURATION_MS}

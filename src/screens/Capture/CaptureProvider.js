@@ -89,7 +89,12 @@ export function CaptureProvider({ children }) {
 
   return (
     <CaptureContext value={{ startRecording, startHeldRecording, releaseHold, openNote }}>
-      <View aria-hidden={openSheet === 'recorder' && !isHeld} style={styles.screens}>
+      {/* Without collapsable, toggling aria-hidden would reparent the whole native navigator. */}
+      <View
+        collapsable={false}
+        aria-hidden={openSheet === 'recorder' && !isHeld}
+        style={styles.screens}
+      >
         {children}
       </View>
       <BottomSheet
