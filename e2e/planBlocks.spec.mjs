@@ -1,16 +1,15 @@
 import { expect, getTimestamp, test } from './support/index.mjs';
 import {
-  HOUR_HEIGHT,
   acceptDraft,
   buildEvent,
   buildRankedTasks,
+  dragAndHoldBlock,
   fetchFeedText,
   generateDraft,
   getTimelineItem,
   launchPlanTab,
-  liftBlock,
   listAcceptedBlocks,
-  pressItem,
+  swipeItem,
 } from './support/plan.mjs';
 
 const [FIRST_TITLE, SECOND_TITLE] = ['Send the invoice', 'Draft the newsletter'];
@@ -24,15 +23,12 @@ test.beforeEach(async ({ api, app, page }) => {
 });
 
 async function dragBlock(page, title, hourCount) {
-  const movePointer = await liftBlock(page, getTimelineItem(page, title));
-  await movePointer(0, hourCount * HOUR_HEIGHT);
+  await dragAndHoldBlock(page, getTimelineItem(page, title), hourCount);
   await page.mouse.up();
 }
 
 async function swipeBlock(page, title) {
-  const movePointer = await pressItem(page, getTimelineItem(page, title));
-  await movePointer(-150, 0);
-  await page.mouse.up();
+  await swipeItem(page, getTimelineItem(page, title), -150, 0);
 }
 
 const formatFeedTime = time => getTimestamp(time, 1).replace(/[-:]|\.000/g, '');
@@ -49,9 +45,7 @@ test('acceptance 7: dragging a block to 11:30 updates its times and the feed', a
 });
 
 test('a dragged block shows the time at which it would start', async ({ page }) => {
-  const movePointer = await liftBlock(page, getTimelineItem(page, SECOND_TITLE));
-
-  await movePointer(0, 0.27 * HOUR_HEIGHT);
+  await dragAndHoldBlock(page, getTimelineItem(page, SECOND_TITLE), 0.27);
 
   await expect(getTimelineItem(page, SECOND_TITLE, '11:15')).toBeVisible();
 });
@@ -64,16 +58,13 @@ test('a drag does not open the block', async ({ page }) => {
 });
 
 test('a touch that moves at once, as in a scroll, moves no block', async ({ page }) => {
-  const movePointer = await pressItem(page, getTimelineItem(page, SECOND_TITLE));
-  await movePointer(0, HOUR_HEIGHT);
-  await page.mouse.up();
+  await swipeItem(page, getTimelineItem(page, SECOND_TITLE), 0, 100);
 
   await expect(getTimelineItem(page, SECOND_TITLE, '11:00')).toBeVisible();
 });
 
 test('a block held at the edge scrolls to the end of the day', async ({ page }) => {
-  const movePointer = await liftBlock(page, getTimelineItem(page, SECOND_TITLE));
-  await movePointer(0, 3.5 * HOUR_HEIGHT);
+  await dragAndHoldBlock(page, getTimelineItem(page, SECOND_TITLE), 3.5);
 
   await expect(getTimelineItem(page, SECOND_TITLE)).toHaveAccessibleName(/11:00\sPM – 12:00\sAM/);
 });

@@ -8,7 +8,7 @@ import {
   getTimelineItem,
   launchPlanTab,
   listAcceptedBlocks,
-  pressItem,
+  swipeItem,
 } from './support/plan.mjs';
 
 const TITLES = ['Send the invoice', 'Draft the newsletter', 'Sort the photos'];
@@ -60,6 +60,22 @@ test('a tapped event is planned over', async ({ app, page }) => {
   await generateDraft(page);
 
   await expect(getTimelineItem(page, TITLES[1], '10:00')).toBeVisible();
+});
+
+test("a draft uses the day's own hours and leaves the default alone", async ({
+  api,
+  app,
+  page,
+}) => {
+  await launchPlanTab(app);
+  await page.getByRole('button', { name: 'Working hours' }).click();
+  await page.getByRole('radio', { name: '30 minutes' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await generateDraft(page);
+
+  await expect(getTimelineItem(page, TITLES[0], '9:30')).toBeVisible();
+  expect(await api.get('/account')).toMatchObject({ workStart: '09:00' });
 });
 
 test('an identical draft is not counted, and says so', async ({ app, page }) => {
@@ -173,11 +189,21 @@ test('a failed calendar read stops Generate until the user goes on without it', 
 }) => {
   await launchPlanTab(app, { isCalendarFailing: true });
   await page.getByRole('button', { name: 'Generate plan' }).click();
-  await expect(page.getByText("your calendar couldn't be read")).toBeVisible();
+  await expect(page.getByText("Your calendar couldn't be read")).toBeVisible();
 
   await page.getByRole('button', { name: 'Plan without it' }).click();
 
   await expect(getTimelineItem(page, TITLES[0], '9:00')).toBeVisible();
+});
+
+test('the selected day is kept across a visit to another tab', async ({ app, page }) => {
+  await launchPlanTab(app);
+  await generateDraft(page);
+
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await page.getByRole('tab', { name: 'Plan' }).click();
+
+  await expect(getTimelineItem(page, TITLES[0], '9:00')).toBeInViewport();
 });
 
 test('a swipe on the week strip selects the same weekday of the next week', async ({
@@ -188,9 +214,7 @@ test('a swipe on the week strip selects the same weekday of the next week', asyn
   await api.putRecords('/tasks', [buildTask({ title: 'Vote', dueDate: getDate(7) })]);
   await launchPlanTab(app, { dayOffset: 0 });
 
-  const movePointer = await pressItem(page, page.getByRole('button', { name: ', today' }));
-  await movePointer(-80, 0);
-  await page.mouse.up();
+  await swipeItem(page, page.getByRole('button', { name: ', today' }), -70, 0);
 
   await expect(page.getByText('4 tasks to fit in')).toBeVisible();
 });

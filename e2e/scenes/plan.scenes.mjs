@@ -1,13 +1,12 @@
 import { buildTask, defineScene, expect, getDate, getTimestamp } from '../support/index.mjs';
 import {
-  HOUR_HEIGHT,
   acceptDraft,
   buildEvent,
   buildRankedTasks,
+  dragAndHoldBlock,
   generateDraft,
   getTimelineItem,
   launchPlanTab,
-  liftBlock,
 } from '../support/plan.mjs';
 
 const LONG_TITLE =
@@ -54,8 +53,7 @@ async function launchAcceptedPlan(fixtures) {
 }
 
 async function dragNewsletterBlock(page, hourCount) {
-  const movePointer = await liftBlock(page, getTimelineItem(page, 'Draft the newsletter'));
-  await movePointer(0, hourCount * HOUR_HEIGHT);
+  await dragAndHoldBlock(page, getTimelineItem(page, 'Draft the newsletter'), hourCount);
 }
 
 async function openSheet(page, buttonName) {
@@ -103,7 +101,7 @@ defineScene('replace', async fixtures => {
 });
 
 defineScene('full-day', fixtures =>
-  launchDraft(fixtures, { events: [buildEvent('Workshop', '09:00', '17:00', 0)] }),
+  launchDraft(fixtures, { events: [buildEvent('Workshop', '07:00', '17:00', 0)] }),
 );
 
 defineScene('no-tasks-no-permission', async ({ app, page }) => {

@@ -4,7 +4,7 @@ import { getDate, getTimestamp } from '../../dev/sampleData/dates.mjs';
 import { buildTask } from '../../dev/sampleData/records.mjs';
 
 /** The timeline's height of one hour, in points. */
-export const HOUR_HEIGHT = 88;
+const HOUR_HEIGHT = 88;
 
 export function buildEvent(title, startTime, endTime, dayOffset = 1) {
   return {
@@ -41,22 +41,29 @@ export async function acceptDraft(page) {
   await expect(page.getByRole('button', { name: 'Replan' })).toBeVisible();
 }
 
-/** Presses the mouse on the center of item, and returns a function that moves it from there. */
-export async function pressItem(page, item) {
+async function hoverCenter(item) {
   await item.hover();
   const box = await item.boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.down();
-  return (distanceX, distanceY) => page.mouse.move(x + distanceX, y + distanceY, { steps: 8 });
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Like pressItem, but holds until the haptic tick of the lifted block. */
-export async function liftBlock(page, block) {
+/** Drags from the center of item at once, without a long press. */
+export async function swipeItem(page, item, distanceX, distanceY) {
+  const { x, y } = await hoverCenter(item);
+  // Sent together, so that a busy machine cannot put a long press between them.
+  await Promise.all([page.mouse.down(), page.mouse.move(x + distanceX / 4, y + distanceY / 4)]);
+  await page.mouse.move(x + distanceX, y + distanceY, { steps: 8 });
+  await page.mouse.up();
+}
+
+/** Holds block until its haptic tick, drags it down by hourCount, and keeps holding it. */
+export async function dragAndHoldBlock(page, block, hourCount) {
   const getTickCount = () => page.evaluate(() => window.phone.adapters.haptics.tickCount);
   const tickCount = await getTickCount();
-  const movePointer = await pressItem(page, block);
+  const { x, y } = await hoverCenter(block);
+  await page.mouse.down();
   await expect.poll(getTickCount).toBeGreaterThan(tickCount);
-  return movePointer;
+  await page.mouse.move(x, y + hourCount * HOUR_HEIGHT, { steps: 8 });
 }
 
 export async function listAcceptedBlocks(api) {

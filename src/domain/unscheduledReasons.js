@@ -2,7 +2,7 @@ import { formatDuration } from './formatters';
 import { getPlannedDurationMin } from './plans';
 
 const MESSAGES_BY_REASON = {
-  outside_window: 'Due outside these hours',
+  outside_window: 'Due outside your hours',
   due_time_passed: 'Its time has passed',
   overlaps_event: 'Due during an event',
   overlaps_task: 'Due during another task',

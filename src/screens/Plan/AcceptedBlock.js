@@ -12,11 +12,7 @@ import { SwipeToRemove } from './SwipeToRemove';
 import { getBlockStatus } from './blockStatus';
 import { getItemFrame } from './timelineMetrics';
 import { useBlockActions } from './useBlockActions';
-import { LONG_PRESS_MS, useBlockDrag } from './useBlockDrag';
-
-/** A touch that is held long enough to start a drag must not end as a press. */
-const PRESS_TIMEOUT_MS = LONG_PRESS_MS - 60;
-const suppressPress = () => {};
+import { useBlockDrag } from './useBlockDrag';
 
 /** A solid block: a press calls onOpen, a long press drags it, and a swipe removes it. */
 export function AcceptedBlock({ planId, item, scale, day, scroll, isCurrent, onOpen }) {
@@ -50,8 +46,7 @@ export function AcceptedBlock({ planId, item, scale, day, scroll, isCurrent, onO
               title={block.task.title}
               interval={{ start, end: start + item.end - item.start }}
               onPress={() => onOpen(block)}
-              onLongPress={suppressPress}
-              delayLongPress={PRESS_TIMEOUT_MS}
+              scrollOffset={scroll.offset}
               style={hasFocusButton && styles.cardWithButton}
             />
             {hasFocusButton && (

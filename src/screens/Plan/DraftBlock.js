@@ -5,7 +5,7 @@ import { getBlockStatus } from './blockStatus';
 import { getItemFrame } from './timelineMetrics';
 
 /** A dashed block. A press opens its task. */
-export function DraftBlock({ item }) {
+export function DraftBlock({ item, scrollOffset }) {
   const navigation = useNavigation();
   const { task } = item.block;
   const { icon, status } = getBlockStatus(item);
@@ -14,6 +14,7 @@ export function DraftBlock({ item }) {
     <View style={getItemFrame(item)}>
       <ItemCard
         item={item}
+        scrollOffset={scrollOffset}
         variant="draft"
         title={task.title}
         interval={item}

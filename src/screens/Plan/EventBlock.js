@@ -3,12 +3,13 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useShowToast } from '../../context/ToastContext';
+import { clipInterval } from '../../domain/intervals';
 import { eventExclusionToggled } from '../../store/planning';
 import { ItemCard } from './ItemCard';
 import { getItemFrame } from './timelineMetrics';
 
 /** A calendar event. A press leaves it out of planning, or includes it again. */
-export function EventBlock({ item }) {
+export function EventBlock({ item, scrollOffset }) {
   const dispatch = useDispatch();
   const showToast = useShowToast();
   const { event } = item;
@@ -27,9 +28,10 @@ export function EventBlock({ item }) {
     <View style={getItemFrame(item)}>
       <ItemCard
         item={item}
+        scrollOffset={scrollOffset}
         variant={event.isExcluded ? 'excluded' : 'event'}
         title={event.title}
-        interval={event}
+        interval={clipInterval(event, item)}
         icon={event.isExcluded ? LockOpen : Lock}
         status={event.isExcluded ? 'calendar event, left out of planning' : 'calendar event'}
         accessibilityHint="Switches whether plans work around this event"

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { radii } from '../../theme/metrics';
-import { useTimelineMetrics } from './timelineMetrics';
+import { TIMELINE_PADDING, useTimelineMetrics } from './timelineMetrics';
 import { useInstantFormatters } from './useInstantFormatters';
 
 const TEXT_COLORS = {
@@ -23,10 +23,20 @@ const WRAPPED_TITLE_HEIGHT_RATIO = 1.75;
 
 /**
  * The face of a block or an event: one line when short, with the time below when tall.
- * status is spoken after the title and time.
+ * The text of a tall card stays in view while it scrolls. status is spoken after the title and time.
  * @param {{ variant: keyof typeof TEXT_COLORS }} props
  */
-export function ItemCard({ item, variant, title, interval, status, icon, style, ...props }) {
+export function ItemCard({
+  item,
+  variant,
+  title,
+  interval,
+  status,
+  icon,
+  scrollOffset,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const { minHeight } = useTimelineMetrics();
   const { formatInstant, formatInterval } = useInstantFormatters();
@@ -34,14 +44,36 @@ export function ItemCard({ item, variant, title, interval, status, icon, style, 
   const heightRatio = item.height / minHeight;
   const isSingleLine = heightRatio < TIME_LINE_HEIGHT_RATIO;
   const isNarrow = item.columnCount > 1;
+  const isDragged = variant === 'dragged';
+
+  const contentTop = TIMELINE_PADDING + item.top;
+  const maxShift = isDragged
+    ? 0
+    : Math.max(0, item.height - WRAPPED_TITLE_HEIGHT_RATIO * minHeight);
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clamp(scrollOffset.get() - contentTop, 0, maxShift) }],
+  }));
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={[title, formatInterval(interval), status].filter(Boolean).join(', ')}
-      style={[styles.card, styles[variant], isNarrow && styles.narrowCard, style]}
+      style={({ pressed }) => [
+        styles.card,
+        styles[variant],
+        isNarrow && styles.narrowCard,
+        pressed && !isDragged && styles.pressedCard,
+        style,
+      ]}
       {...props}
     >
-      <View style={[styles.content, isSingleLine ? styles.centeredContent : styles.tallContent]}>
+      <Animated.View
+        style={[
+          styles.content,
+          isSingleLine ? styles.centeredContent : styles.tallContent,
+          stickyStyle,
+        ]}
+      >
         <View style={[styles.labels, isSingleLine && styles.inlineLabels]}>
           <Text
             variant="bodyStrong"
@@ -58,8 +90,8 @@ export function ItemCard({ item, variant, title, interval, status, icon, style, 
           )}
         </View>
         {icon && <Icon icon={icon} color={colors.detail} size={16} style={styles.icon} />}
-      </View>
-    </Touchable>
+      </Animated.View>
+    </Pressable>
   );
 }
 
@@ -71,6 +103,7 @@ const useStyles = createStyleHook(({ colors }) => {
   });
   return {
     card: { flex: 1, overflow: 'hidden', paddingHorizontal: 12, borderRadius: radii.field },
+    pressedCard: { opacity: 0.6 },
     narrowCard: { paddingHorizontal: 8 },
     event: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.inset },
     excluded: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.canvas },

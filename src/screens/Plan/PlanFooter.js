@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { createStyleHook } from '../../hooks/createStyleHook';
 import { GUTTER } from '../../theme/metrics';
 import { DraftButtons } from './DraftButtons';
 import { GeneratePrompt } from './GeneratePrompt';
@@ -8,6 +9,7 @@ import { UnscheduledTasks } from './UnscheduledTasks';
 
 /** What stays in view below the timeline. onLayout reports its size. */
 export function PlanFooter({ dayPlan, actions, onSelectDate, onLayout }) {
+  const styles = useStyles();
   const { date, today, plan, draft } = dayPlan;
 
   return (
@@ -28,6 +30,12 @@ export function PlanFooter({ dayPlan, actions, onSelectDate, onLayout }) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

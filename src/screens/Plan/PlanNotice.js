@@ -2,7 +2,7 @@ import { Notice } from '../../components/Notice';
 import { describeError } from '../../utils/describeError';
 
 const ERROR_MESSAGES = {
-  calendar: "No plan was made, because your calendar couldn't be read.",
+  calendar: "Your calendar couldn't be read, so no plan was made.",
   date_in_past: 'This day has passed. Pick today or a later day.',
   invalid_window: 'Pick an end time after the start time.',
   network: "Can't reach Voice Do. Making or accepting a plan needs a connection.",

@@ -1,8 +1,9 @@
 import { useEffectEvent, useLayoutEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { getOffsetAt } from '../../domain/timeScale';
 import { findScrollAnchor, layOutTimeline } from '../../domain/timelineLayout';
+import { createStyleHook } from '../../hooks/createStyleHook';
 import { useNow } from '../../hooks/useClock';
 import { GUTTER } from '../../theme/metrics';
 import { AcceptedBlock } from './AcceptedBlock';
@@ -16,6 +17,7 @@ import { useTimelineScroll } from './useTimelineScroll';
 /** The whole day, scrolled to where its plan begins. */
 export function Timeline({ dayPlan, onOpenBlock }) {
   const { day, window, timezone, plan, draft, blocks, events, calendar } = dayPlan;
+  const styles = useStyles();
   const now = useNow();
   const metrics = useTimelineMetrics();
   const { items, scale } = useMemo(
@@ -39,10 +41,10 @@ export function Timeline({ dayPlan, onOpenBlock }) {
 
   function renderItem(item) {
     if (item.event) {
-      return <EventBlock key={item.key} item={item} />;
+      return <EventBlock key={item.key} item={item} scrollOffset={scroll.offset} />;
     }
     if (draft) {
-      return <DraftBlock key={item.key} item={item} />;
+      return <DraftBlock key={item.key} item={item} scrollOffset={scroll.offset} />;
     }
     return (
       <AcceptedBlock
@@ -63,6 +65,7 @@ export function Timeline({ dayPlan, onOpenBlock }) {
       ref={scroll.ref}
       scrollEnabled={!scroll.isLocked}
       onLayout={scroll.handleLayout}
+      style={styles.viewport}
       contentContainerStyle={styles.content}
     >
       <View style={{ height }}>
@@ -74,7 +77,8 @@ export function Timeline({ dayPlan, onOpenBlock }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
+  viewport: { marginTop: 4, borderTopWidth: 1, borderColor: colors.divider },
   content: { paddingVertical: TIMELINE_PADDING },
   items: { flex: 1, marginLeft: HOUR_LABEL_WIDTH, marginRight: GUTTER },
-});
+}));

@@ -45,11 +45,11 @@ export function UnscheduledTasks({ plan }) {
             <Icon icon={ChevronRight} color="control" size={16} />
           </View>
           {plan.status === 'draft' && (
-            <View style={styles.line}>
-              <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <View style={styles.entry}>
+              <Text variant="bodyStrong" numberOfLines={1} style={styles.taskTitle}>
                 {firstEntry.task.title}
               </Text>
-              <Text variant="detail" color="textMuted" align="right" style={styles.reason}>
+              <Text variant="detail" color="textMuted">
                 {firstReason}
               </Text>
             </View>
@@ -91,5 +91,12 @@ const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: 2, minHeight: TOUCH_TARGET, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },
-  reason: { maxWidth: '55%' },
+  entry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  taskTitle: { maxWidth: '100%' },
 });

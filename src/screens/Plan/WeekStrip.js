@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { addDays } from '../../domain/dates';
 import { DAYS_PER_WEEK, listStripDates } from '../../domain/weeks';
-import { MOTION_DURATION_MS } from '../../theme/metrics';
+import { MOTION_DURATION_MS, TOUCH_TARGET } from '../../theme/metrics';
 import { DayButton } from './DayButton';
 
 const ACTIVATION_DISTANCE = 12;
@@ -56,6 +56,6 @@ export function WeekStrip({ date, today, onSelect }) {
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
-  strip: { flexDirection: 'row', paddingHorizontal: 6 },
-  column: { flex: 1, alignItems: 'center' },
+  strip: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 12 },
+  column: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'center' },
 });

@@ -14,7 +14,7 @@ import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { TIMELINE_PADDING } from './timelineMetrics';
 import { computeEdgeSpeed } from './useTimelineScroll';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 const STEP_ANIMATION_MS = 60;
 /** A finger that moves less than this leaves the block at its start, even between two steps. */
 const JITTER_DISTANCE = 4;

@@ -50,6 +50,7 @@ export function useTimelineScroll(contentHeight) {
     isLocked,
     handleLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
     setDragActive(isActive) {
+      edgeSpeed.set(0);
       setIsLocked(isActive);
       frameCallback.setActive(isActive);
     },
