@@ -51,7 +51,11 @@ export function TaskFields({ task, onChange, children }) {
           />
         </ChoicePicker>
       </RowGroup>
-      <ReminderNotice reminder={task.reminder} date={task.dueDate} time={task.dueTime} />
+      <ReminderNotice
+        reminder={task.status === 'done' ? 'none' : task.reminder}
+        date={task.dueDate}
+        time={task.dueTime}
+      />
       <RowGroup>
         <ChoicePicker
           label="Priority"
