@@ -5,14 +5,20 @@ use jiff::ZonedDateTime;
 use super::ExtractedTask;
 use super::chunks::{Chunk, ChunkKind};
 use super::clause::Clause;
-use super::grouping::{WAKING_PHRASES, starts_with_verb};
+use super::grouping::WAKING_PHRASES;
 use super::schedule::DayPart;
 use super::schedule::lead_times::subtract_lead_time;
 use super::schedule::resolution::{Due, HourHints, resolve_schedule};
 use super::schedule::selection::select_schedule;
 use super::scope::{Inherited, apply_inherited_schedule};
+use super::text::phrase_set;
 use super::title::{build_title, capitalize_title};
 use crate::tasks::{Priority, Reminder};
+
+phrase_set!(
+    /// Words that describe an alarm or reminder without giving it a subject.
+    REQUEST_MODIFIERS = "early|backup|usual|regular|normal|recurring|repeating|daily|weekly|loud|quiet|silent|extra|morning|evening"
+);
 
 /// Returns one task for each occurrence that the clause lists, which is usually one.
 pub fn build_tasks(
@@ -28,11 +34,11 @@ pub fn build_tasks(
         .unwrap_or(Reminder::None);
     let hints = HourHints {
         day_part: find_day_part_hint(chunks, clause),
-        is_bare_alarm: reminder == Reminder::Alarm && !clause.has_words(),
+        is_bare_alarm: reminder == Reminder::Alarm && !has_subject(chunks),
     };
     let selection = select_schedule(
         chunks,
-        !starts_with_verb(all_chunks, clause),
+        !clause.starts_with_verb(all_chunks),
         captured_at.date(),
     );
     let alternatives = selection
@@ -57,12 +63,7 @@ pub fn build_tasks(
             apply_lead_time(chunks, &dues, captured_at).unwrap_or((dues, selection.chunk_indices))
         }
     };
-    let Some(title) = complete_title(
-        build_title(chunks, &field_indices),
-        chunks,
-        clause,
-        reminder,
-    ) else {
+    let Some(title) = complete_title(&build_title(chunks, &field_indices), chunks, reminder) else {
         return Vec::new();
     };
     dues.into_iter()
@@ -98,23 +99,28 @@ fn apply_lead_time(
 }
 
 /// Names a request that has no subject. Returns `None` if there is neither a subject nor a request.
-fn complete_title(
-    title: String,
-    chunks: &[Chunk],
-    clause: &Clause,
-    reminder: Reminder,
-) -> Option<String> {
+fn complete_title(title: &str, chunks: &[Chunk], reminder: Reminder) -> Option<String> {
     let request_name = match reminder {
-        Reminder::Alarm => "Alarm",
-        Reminder::Notification => "Reminder",
-        Reminder::None => return (!title.is_empty()).then(|| capitalize_title(&title)),
+        Reminder::Alarm => "alarm",
+        Reminder::Notification => "reminder",
+        Reminder::None => return (!title.is_empty()).then(|| capitalize_title(title)),
     };
-    Some(if title.is_empty() {
-        request_name.to_owned()
-    } else if clause.has_words() || chunks.iter().any(Chunk::is_emoji) {
-        capitalize_title(&title)
-    } else {
-        format!("{request_name} {title}")
+    if has_subject(chunks) && !title.is_empty() {
+        return Some(capitalize_title(title));
+    }
+    // "early" and "every day" become "Early alarm every day".
+    let modifier_count = title
+        .split(' ')
+        .take_while(|word| REQUEST_MODIFIERS.contains(&word.to_lowercase()))
+        .count();
+    let mut words: Vec<&str> = title.split_whitespace().collect();
+    words.insert(modifier_count, request_name);
+    Some(capitalize_title(&words.join(" ")))
+}
+
+fn has_subject(chunks: &[Chunk]) -> bool {
+    chunks.iter().any(|chunk| {
+        chunk.is_emoji() || chunk.is_word() && !REQUEST_MODIFIERS.contains(chunk.start.word())
     })
 }
 

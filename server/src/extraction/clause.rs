@@ -129,6 +129,17 @@ impl Clause {
             .is_some_and(|(first, second)| first.merge(second).is_none())
     }
 
+    /// Whether it names an action, as opposed to an event or a thing.
+    pub fn starts_with_verb(&self, chunks: &[Chunk]) -> bool {
+        match self.lead_in {
+            Some(LeadIn::Obligation) => true,
+            Some(LeadIn::Statement) => false,
+            _ => self
+                .get_first_word(chunks)
+                .is_some_and(|word| is_verb(word.start.word())),
+        }
+    }
+
     pub fn get_first_word<'c, 'a>(&self, chunks: &'c [Chunk<'a>]) -> Option<&'c Chunk<'a>> {
         self.first_word.map(|index| &chunks[index])
     }

@@ -1,8 +1,17 @@
 //! Parses the words that frame a task without being part of it.
 
+use super::requests::parse_request;
+use super::schedule::{Context, parse_mention};
 use super::text::{Cursor, Token, phrase_set};
-use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS, TIME_WORDS};
+use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS};
 
+const MAX_PREAMBLE_LENGTH: usize = 12;
+
+phrase_set!(
+    POLITE_WORDS = "i|i'm|i'd|i'll|you|me|it|would|could|can|will|do|was|am|be|is|there|a|any|if|for|to|that|really|just,
+    hoping|wondering|think|appreciate|like|love|need|want|wish|mind|going|gonna|able|possible|way|chance|great|nice|helpful,
+    good|kind|enough|excuse|buddy|friend|dear|computer|assistant|jarvis|google"
+);
 phrase_set!(
     HESITATIONS =
         "um|umm|ummm|uh|uhh|uhm|er|erm|hmm|hm|mm|mmm|mhm|ah|ahh|eh|please|kindly|basically"
@@ -36,12 +45,13 @@ phrase_set!(
 phrase_set!(
     SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep|beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
-phrase_set!(PLACEHOLDER_ACTIONS = "do it|that, get it|that done");
+phrase_set!(PLACEHOLDER_ACTIONS = "do|set|make|schedule it|that, get it|that done, it is, it's");
 phrase_set!(
     OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would? also|really|still|just|probably|definitely|actually? also|really|still|just|probably|definitely? need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
     i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely? should|must|gotta|better|wanna|gonna|shall,
     i|we had better, i've been meaning to, i keep meaning|forgetting to, i|we mustn't|can't forget to|about?, i|we must not forget to|about?,
-    don't let me? forget to|about|that?, don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that, make sure to|i|we, make sure that i|we,
+    don't let me? forget to|about|that?, don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that,
+    not to? forget to|about|that?, make sure to|i|we, make sure that i|we,
     i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to, it's time to,
     need|needs|ought to, gotta, let's, tell me to"
 );
@@ -83,7 +93,10 @@ pub fn skip_filler(cursor: &mut Cursor, is_clause_start: bool) -> bool {
         .or_else(|| cursor.try_parse(skip_stutter))
         .or_else(|| cursor.try_parse(skip_closing_filler))
         .or_else(|| {
-            cursor.try_parse(|cursor| is_clause_start.then(|| skip_opening_filler(cursor))?)
+            cursor.try_parse(|cursor| {
+                is_clause_start
+                    .then(|| skip_preamble(cursor).or_else(|| skip_opening_filler(cursor)))?
+            })
         })
         .is_some()
 }
@@ -111,12 +124,23 @@ fn skip_stutter(cursor: &mut Cursor) -> Option<()> {
     .then_some(())
 }
 
+/// Skips any run of polite words that leads up to a request: "I was hoping you could".
+fn skip_preamble(cursor: &mut Cursor) -> Option<()> {
+    let polite_words = cursor
+        .iter_sentence(MAX_PREAMBLE_LENGTH)
+        .take_while(|word| POLITE_WORDS.contains(word.word()));
+    *cursor = polite_words
+        .map(Cursor::step_forward)
+        .find(|next| next.peek(parse_request).is_some())?;
+    Some(())
+}
+
 fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
     // The "do that" of "so do that tomorrow" stands for the task before it.
     if cursor.skip_phrase(&PLACEHOLDER_ACTIONS) {
-        return (TIME_WORDS.contains(cursor.word())
-            || matches!(cursor.word(), "at" | "by" | "on" | "this" | "asap"))
-        .then_some(());
+        return cursor
+            .peek(|cursor| parse_mention(cursor, Context::default()))
+            .map(|_| ());
     }
     let is_verb = cursor.word() == "wait" && matches!(cursor.step_forward().word(), "for" | "in");
     (!is_verb).then(|| cursor.expect_phrase(&OPENING_FILLERS))?
@@ -126,7 +150,7 @@ fn skip_closing_filler(cursor: &mut Cursor) -> Option<()> {
     // "check that Gran is okay" and "remember to subscribe" end in words of the task.
     let is_complement = matches!(
         cursor.previous_word(),
-        "is" | "it's" | "are" | "to" | "if" | "what"
+        "is" | "it's" | "are" | "be" | "to" | "if" | "what"
     );
     cursor.expect_phrase(&CLOSING_FILLERS)?;
     let ends_clause = cursor.is_at_break()

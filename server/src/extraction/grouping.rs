@@ -11,6 +11,7 @@ use crate::tasks::Reminder;
 const MAX_HEADING_LENGTH: usize = 8;
 
 phrase_set!(pub WAKING_PHRASES = "wake|get|be up, wake|wakeup|awake|waking");
+phrase_set!(BACK_REFERENCES = "it|it's|they|they're|he|he's|she|she's|because");
 phrase_set!(SLEEPING_PHRASES = "take|have? a? quick? nap, go to? sleep|bed");
 phrase_set!(
     /// Words that make a statement a task: "the rent is due", "we're out of milk".
@@ -65,86 +66,27 @@ fn is_empty(chunks: &[Chunk], clause: &Clause) -> bool {
     !has_fields && !has_content
 }
 
-/// Whether the clause describes a situation and asks for nothing: "The sink is leaking."
-fn is_remark(chunks: &[Chunk], clause: &Clause) -> bool {
-    let Some(first_word) = clause.get_first_word(chunks) else {
-        return false;
-    };
-    let word = first_word.start.word();
-    let is_statement = SUBJECT_PRONOUNS.contains(word)
-        || SUBORDINATORS.contains(word)
-        || clause.has_auxiliary && !is_verb(word);
-    let is_about_previous = matches!(
-        word,
-        "it" | "it's" | "they" | "they're" | "he" | "she" | "he's" | "she's" | "because"
-    );
-    is_statement
-        && clause.reminder.is_none()
-        && clause.lead_in.is_none()
-        && clause.separator != Some(Separator::Line)
-        && (clause.schedule.is_none() || is_about_previous && !clause.has_event_noun)
-        && (is_about_previous
-            || !chunks[clause.range.clone()]
-                .iter()
-                .any(|chunk| chunk.start.is_at(&TASK_SIGNALS)))
-}
-
 fn belongs_to_next(
     chunks: &[Chunk],
     previous: Option<&Clause>,
     clause: &Clause,
     next: &Clause,
 ) -> bool {
+    let is_first = previous.is_none();
     let ends_in_colon = chunks[next.range.start].start.word() == ":";
     if clause.has_words() {
-        let is_reason = !next.starts_sentence()
-            && chunks[next.range.clone()]
-                .iter()
-                .take(2)
-                .any(|chunk| chunk.start.word() == "so");
-        let is_situation =
-            is_remark(chunks, clause) && (previous.is_none() || !next.starts_sentence());
-        // "After work, call Jo"
-        let is_adverbial = !next.starts_sentence()
-            && clause.reminder.is_none()
-            && !clause.competes_with(next.schedule)
-            && clause.get_first_word(chunks).is_some_and(|word| {
-                word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS)
-            });
-        // "Jarvis, set an alarm"
-        let is_address = previous.is_none()
-            && next.reminder.is_some()
-            && next.separator <= Some(Separator::Pause)
-            && clause.reminder.is_none()
-            && clause.schedule.is_none()
-            && clause.lead_in.is_none()
-            && (clause.word_count == 1 || !starts_with_verb(chunks, clause));
-        return is_adverbial
-            || is_address
-            || is_situation
-            || ends_in_colon
-            || is_reason
-                && clause.reminder.is_none()
-                && !starts_with_verb(chunks, clause)
-                && !clause.competes_with(next.schedule);
+        return ends_in_colon
+            || is_remark(chunks, clause) && (is_first || !next.starts_sentence())
+            || is_context_for(chunks, clause, next)
+            || is_first && is_salutation(chunks, clause, next);
     }
-
-    match clause.reminder {
-        // "Set a reminder. Dentist on Friday."
-        Some(reminder) => {
-            let lacks_subject = clause.schedule.is_none() || reminder == Reminder::Notification;
-            (previous.is_none() || ends_in_colon)
-                && lacks_subject
-                && !clause.competes_with(next.schedule)
-                && (next.reminder.is_none() || clause.schedule.is_none())
-        }
-        None => {
-            previous.is_none()
-                || ends_in_colon
-                || clause.separator == Some(Separator::Line) && clause.schedule.is_some()
-                || previous.is_some_and(|previous| previous.competes_with(clause.schedule))
-        }
+    if clause.reminder.is_some() {
+        return (is_first || ends_in_colon) && awaits_subject(clause, next);
     }
+    let is_date_heading = clause.separator == Some(Separator::Line) && clause.schedule.is_some();
+    ends_in_colon
+        || is_date_heading
+        || previous.is_none_or(|previous| previous.competes_with(clause.schedule))
 }
 
 fn belongs_to_previous(
@@ -153,71 +95,122 @@ fn belongs_to_previous(
     clause: &Clause,
     is_last: bool,
 ) -> bool {
-    if clause.has_words() {
-        let explains_alarm = !previous.has_words()
-            && (clause.lead_in.is_some() || is_last)
-            && clause.reminder.is_none()
-            && clause.schedule.is_none()
-            && (clause.separator == Some(Separator::Pause)
-                || clause.separator.is_none() && clause.lead_in == Some(LeadIn::Statement));
-        let is_infinitive = !previous.has_words()
-            && chunks[clause.range.clone()]
-                .iter()
-                .take(2)
-                .any(|chunk| matches!(chunk.start.word(), "to" | "for" | "about"));
-        let is_list_item = has_list_heading(chunks, previous)
-            && clause.separator == Some(Separator::Line)
-            && clause.schedule.is_none()
-            && !starts_with_verb(chunks, clause);
-        let is_restatement = clause
-            .get_first_word(chunks)
-            .is_some_and(Chunk::is_retraction);
-        return explains_alarm
-            || is_restatement
-            || is_list_item
-            || is_infinitive && clause.reminder.is_none()
-            || is_remark(chunks, clause);
-    }
-    let Some(reminder) = clause.reminder else {
-        return true;
+    let Some(first_word) = clause.get_first_word(chunks) else {
+        return completes_task(chunks, previous, clause);
     };
-    let Some(schedule) = clause.schedule else {
-        return true;
-    };
-    if !previous.has_words() {
-        return !previous.competes_with(clause.schedule);
-    }
-    let is_waking = previous.get_first_word(chunks).is_some_and(|word| {
-        word.start.is_at(&WAKING_PHRASES)
-            || word.start.is_at(&SLEEPING_PHRASES) && previous.schedule.is_none()
-    });
-    let is_untimed_event = !starts_with_verb(chunks, previous)
-        && previous
-            .schedule
-            .is_none_or(|schedule| !schedule.has_exact_time());
-    let completes_previous =
-        is_waking || is_untimed_event && !schedule.has_day() && !clause.starts_sentence();
-    previous.reminder.is_none()
-        && (clause.refers_back || reminder == Reminder::Notification || completes_previous)
+    first_word.is_retraction()
+        || is_remark(chunks, clause)
+        || is_list_item(chunks, previous, clause)
+        || !previous.has_words() && is_subject_of_request(chunks, clause, is_last)
 }
 
-pub fn starts_with_verb(chunks: &[Chunk], clause: &Clause) -> bool {
-    match clause.lead_in {
-        Some(LeadIn::Obligation) => true,
-        Some(LeadIn::Statement) => false,
-        _ => clause
-            .get_first_word(chunks)
-            .is_some_and(|word| is_verb(word.start.word())),
-    }
-}
-
-/// True for "Shopping:", under which each line is an item and not a task.
-fn has_list_heading(chunks: &[Chunk], clause: &Clause) -> bool {
-    let Some(first_word) = clause.first_word else {
+/// Whether the clause describes a situation and asks for nothing: "The sink is leaking."
+fn is_remark(chunks: &[Chunk], clause: &Clause) -> bool {
+    let Some(first_word) = clause.get_first_word(chunks) else {
         return false;
     };
-    chunks[first_word..clause.range.end]
+    if clause.reminder.is_some()
+        || clause.lead_in.is_some()
+        || clause.separator == Some(Separator::Line)
+    {
+        return false;
+    }
+    let word = first_word.start.word();
+    if BACK_REFERENCES.contains(word) {
+        return clause.schedule.is_none() || !clause.has_event_noun;
+    }
+    let is_statement = SUBJECT_PRONOUNS.contains(word)
+        || SUBORDINATORS.contains(word)
+        || clause.has_auxiliary && !is_verb(word);
+    let has_task_signal = || {
+        chunks[clause.range.clone()]
+            .iter()
+            .any(|chunk| chunk.start.is_at(&TASK_SIGNALS))
+    };
+    is_statement && clause.schedule.is_none() && !has_task_signal()
+}
+
+/// True for the first half of "after work, call Jo" and "Jo is coming at 4, so tidy up".
+fn is_context_for(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
+    if next.starts_sentence() || clause.reminder.is_some() || clause.competes_with(next.schedule) {
+        return false;
+    }
+    let is_adverbial = clause
+        .get_first_word(chunks)
+        .is_some_and(|word| word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS));
+    is_adverbial || opens_with(chunks, next, &["so"]) && !clause.starts_with_verb(chunks)
+}
+
+/// True for the unknown words before a request: "Robot, set an alarm".
+fn is_salutation(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
+    let has_fields =
+        clause.reminder.is_some() || clause.schedule.is_some() || clause.lead_in.is_some();
+    let is_action = clause.word_count > 1 && clause.starts_with_verb(chunks);
+    next.reminder.is_some() && next.separator <= Some(Separator::Pause) && !has_fields && !is_action
+}
+
+/// True for the request in "Set a reminder. Dentist on Friday."
+fn awaits_subject(request: &Clause, next: &Clause) -> bool {
+    request.schedule.is_none()
+        || request.reminder == Some(Reminder::Notification)
+            && next.reminder.is_none()
+            && !request.competes_with(next.schedule)
+}
+
+/// True for the end of "alarm at 6, I have a flight" and "Remind me at 6. To call Jo."
+fn is_subject_of_request(chunks: &[Chunk], clause: &Clause, is_last: bool) -> bool {
+    let is_explanation = match clause.separator {
+        Some(Separator::Pause) => clause.lead_in.is_some() || is_last,
+        None => clause.lead_in == Some(LeadIn::Statement),
+        Some(_) => false,
+    };
+    clause.reminder.is_none()
+        && (is_explanation && clause.schedule.is_none()
+            || opens_with(chunks, clause, &["to", "for", "about"]))
+}
+
+/// Whether `fields`, a clause with no words, describes `task` and is not an alarm of its own.
+fn completes_task(chunks: &[Chunk], task: &Clause, fields: &Clause) -> bool {
+    let (Some(reminder), Some(schedule)) = (fields.reminder, fields.schedule) else {
+        return true;
+    };
+    let Some(first_word) = task.get_first_word(chunks) else {
+        return !task.competes_with(fields.schedule);
+    };
+    let is_about_sleep = first_word.start.is_at(&WAKING_PHRASES)
+        || first_word.start.is_at(&SLEEPING_PHRASES) && task.schedule.is_none();
+    // "I have an exam tomorrow, set an alarm for 6"
+    let is_untimed_event = !task.starts_with_verb(chunks)
+        && task
+            .schedule
+            .is_none_or(|schedule| !schedule.has_exact_time());
+    let gives_time = is_untimed_event && !schedule.has_day() && !fields.starts_sentence();
+    task.reminder.is_none()
+        && (fields.refers_back
+            || reminder == Reminder::Notification
+            || is_about_sleep
+            || gives_time)
+}
+
+/// True for an undated thing on a line under a heading such as "Shopping:".
+fn is_list_item(chunks: &[Chunk], list: &Clause, clause: &Clause) -> bool {
+    let Some(first_word) = list.first_word else {
+        return false;
+    };
+    let has_heading = chunks[first_word..list.range.end]
         .iter()
         .take(MAX_HEADING_LENGTH)
-        .any(|chunk| chunk.start.word() == ":" && chunk.end.word() == "\n")
+        .any(|chunk| chunk.start.word() == ":" && chunk.end.word() == "\n");
+    has_heading
+        && clause.separator == Some(Separator::Line)
+        && clause.schedule.is_none()
+        && !clause.starts_with_verb(chunks)
+}
+
+/// Whether one of `words` is the clause's separator or directly follows it.
+fn opens_with(chunks: &[Chunk], clause: &Clause, words: &[&str]) -> bool {
+    chunks[clause.range.clone()]
+        .iter()
+        .take(2)
+        .any(|chunk| words.contains(&chunk.start.word()))
 }

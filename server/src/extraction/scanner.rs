@@ -34,6 +34,7 @@ struct Scanner {
     is_in_title: bool,
     follows_request: bool,
     follows_schedule: bool,
+    follows_connective: bool,
     /// The last request or list command has no subject yet.
     awaits_subject: bool,
     /// The title so far is the object of "remind me to", so "set the alarm" belongs to it.
@@ -93,7 +94,7 @@ impl Scanner {
         if cursor.skip_phrase(&FIXED_EXPRESSIONS) || cursor.skip_phrase(&RETRACTIONS) {
             return Some(ChunkKind::Word);
         }
-        if cursor.try_parse(skip_destination).is_some() {
+        if !self.follows_infinitive && cursor.try_parse(skip_destination).is_some() {
             (self.has_destination, self.awaits_subject) = (true, is_clause_start);
             return Some(ChunkKind::Filler);
         }
@@ -124,7 +125,9 @@ impl Scanner {
             return Some(ChunkKind::Connective);
         }
         if skip_filler(cursor, is_clause_start)
-            || is_clause_start && skip_list_command(cursor, self.has_destination)
+            || is_clause_start
+                && !self.follows_connective
+                && skip_list_command(cursor, self.has_destination)
         {
             return Some(ChunkKind::Filler);
         }
@@ -194,6 +197,7 @@ impl Scanner {
                 self.last_schedule = Some(*schedule)
             }
         }
+        self.follows_connective = matches!(chunk.kind, ChunkKind::Connective);
         self.follows_schedule = matches!(
             chunk.kind,
             ChunkKind::Schedule(_) | ChunkKind::Correction(_)

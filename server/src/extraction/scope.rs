@@ -2,7 +2,6 @@
 
 use super::chunks::{Chunk, ChunkKind, Separator};
 use super::clause::Clause;
-use super::grouping::starts_with_verb;
 use super::schedule::Schedule;
 use crate::tasks::Reminder;
 
@@ -53,7 +52,7 @@ impl Scope {
         if let Some(opening) = find_opening_schedule(chunks, task) {
             let opening = apply_inherited_schedule(opening, inherited.schedule);
             // The time of "tomorrow at 3 I have the dentist" is that event's alone.
-            self.opening_schedule = Some(if starts_with_verb(chunks, task) {
+            self.opening_schedule = Some(if task.starts_with_verb(chunks) {
                 opening
             } else {
                 Schedule {
@@ -131,5 +130,5 @@ fn shares_request(chunks: &[Chunk], request: &Clause, task: &Clause) -> bool {
     request.reminder == Some(Reminder::Notification)
         && !is_new_thought
         && is_parallel
-        && starts_with_verb(chunks, request) == starts_with_verb(chunks, task)
+        && request.starts_with_verb(chunks) == task.starts_with_verb(chunks)
 }

@@ -5,11 +5,10 @@ use super::{MAX_LOOKAHEAD, preview_fragment};
 use crate::extraction::chunks::{Chunk, ChunkKind};
 use crate::extraction::clause::Clause;
 use crate::extraction::fillers::LeadIn;
-use crate::extraction::grouping::starts_with_verb;
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
-    DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PREPOSITIONS, SUBJECT_PRONOUNS,
-    SUBORDINATORS,
+    DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PEOPLE, PREPOSITIONS,
+    SUBJECT_PRONOUNS, SUBORDINATORS, is_at_name,
 };
 use crate::tasks::Reminder;
 
@@ -35,7 +34,7 @@ pub fn starts_task(chunks: &[Chunk], clause: &Clause, start: usize, is_conjuncti
         return ends_bare_request(chunks, clause, &next, is_conjunction);
     }
     if next.reminder.is_some() || next.lead_in.is_some() {
-        return !ends_mid_phrase(chunks, clause);
+        return !ends_mid_phrase(chunks, clause) && !is_joint_subject(chunks, clause);
     }
     let has_second_priority = next.priority.is_some() && clause.priority.is_some();
     let Some(first_word) = next.get_first_word(chunks) else {
@@ -85,7 +84,7 @@ fn ends_bare_request(
     let is_action = next.lead_in.is_some()
         || next
             .get_first_word(chunks)
-            .is_some_and(|word| is_verb_after_separator(word, false));
+            .is_some_and(|word| is_verb_after_separator(word, false) && word.end.word() != "it");
     next.reminder.is_some()
         || next.has_words() && clause.competes_with(next.schedule)
         || is_action && (is_conjunction || clause.reminder == Some(Reminder::Alarm))
@@ -96,6 +95,20 @@ fn ends_mid_phrase(chunks: &[Chunk], clause: &Clause) -> bool {
     let last = &chunks[clause.range.end - 1];
     last.is_retraction()
         || last.is_word() && matches!(last.start.word(), "to" | "the" | "a" | "my" | "because")
+}
+
+/// True for the "Al" of "Al and I have to leave".
+fn is_joint_subject(chunks: &[Chunk], clause: &Clause) -> bool {
+    let (last, separator) = (&chunks[clause.range.end - 1], &chunks[clause.range.end]);
+    let is_person = PEOPLE.contains(last.start.word())
+        || is_at_name(last.start)
+        || last.start.previous_word() == "my";
+    is_person
+        && last.is_word()
+        && clause.word_count <= 2
+        && !clause.starts_with_verb(chunks)
+        && separator.start.word() == "and"
+        && separator.end.word() == "i"
 }
 
 fn is_before_pause(chunks: &[Chunk], fragment: &Clause) -> bool {
@@ -120,7 +133,7 @@ fn is_dated_item(chunks: &[Chunk], clause: &Clause, next: &Clause, is_conjunctio
         return is_conjunction || competes || is_event || is_statement;
     }
     // With no date between them, "and" more likely joins two nouns: "lunch with Tom and Ann at 1".
-    let is_after_action = clause.reminder.is_none() && starts_with_verb(chunks, clause);
+    let is_after_action = clause.reminder.is_none() && clause.starts_with_verb(chunks);
     let is_timed = next
         .schedule
         .is_some_and(|schedule| schedule.has_exact_time());

@@ -10,7 +10,8 @@ use crate::extraction::requests::RequestForm;
 use crate::extraction::schedule::{Certainty, Mention};
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
-    DETERMINERS, LINKING_VERBS, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS, is_function_word,
+    DETERMINERS, INTRANSITIVE_VERBS, LINKING_VERBS, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS,
+    is_function_word,
 };
 use crate::tasks::Reminder;
 
@@ -142,8 +143,15 @@ fn is_independent_lead_in(chunks: &[Chunk], clause: &Clause, lead_in: LeadIn) ->
             .is_some_and(|word| word.start.is_at(&REPORTING_VERBS));
     let has_subject = SUBJECT_PRONOUNS.contains(word)
         || matches!(word, "don't" | "remember" | "gotta" | "make" | "need");
-    let is_relative = lead_in != LeadIn::Obligation
-        && (chunk.end.is_at_break() || PREPOSITIONS.contains(chunk.end.word()));
+    let object_index = clause.range.end + if lead_in == LeadIn::Obligation { 2 } else { 1 };
+    let has_object = chunks
+        .get(object_index)
+        .is_some_and(|object| matches!(object.kind, ChunkKind::Word | ChunkKind::Filler));
+    let is_relative = !has_object
+        && !chunk.end.is_at(&INTRANSITIVE_VERBS)
+        && chunks
+            .get(object_index - 1)
+            .is_none_or(|verb| !matches!(verb.kind, ChunkKind::Request(_)));
     let is_object = SUBJECT_PRONOUNS.contains(previous_word) && previous_word != "it"
         || PREPOSITIONS.contains(previous_word) && !matches!(previous_word, "in" | "on" | "over");
     has_subject && !is_reported && !is_relative && !is_object

@@ -132,3 +132,11 @@ fn text_past_the_task_limit_goes_into_the_last_notes() {
         Some("pack box 101\npack box 102")
     );
 }
+
+#[test]
+fn a_relative_clause_or_joint_subject_starts_no_task() {
+    assert_unchanged(&[
+        "List the things I need to buy",
+        "Al and I need to renew the lease",
+    ]);
+}

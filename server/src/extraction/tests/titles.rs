@@ -72,3 +72,13 @@ fn a_note_in_another_language_is_kept_whole() {
         "明天下午三点开会",
     ]);
 }
+
+#[test]
+fn a_title_loses_a_polite_preamble() {
+    assert_titles("I was hoping you could remind me to vote", &["Vote"]);
+}
+
+#[test]
+fn a_word_that_describes_an_alarm_is_not_its_subject() {
+    assert_titles("set a backup alarm for 6", &["Backup alarm"]);
+}

@@ -4,6 +4,7 @@ mod builder;
 
 use super::chunks::{Chunk, ChunkKind};
 use super::fillers::LeadIn;
+use super::requests::RequestForm;
 use super::vocabulary::{DETERMINERS, is_at_phrase_end};
 use builder::TitleBuilder;
 
@@ -40,7 +41,12 @@ pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
                 field_indices.binary_search(&index).is_err()
             }
             ChunkKind::Separator(_) => is_inside && !title.is_separator_redundant(tokens),
-            ChunkKind::Connective => is_inside && !title.ends_in_separator,
+            ChunkKind::Connective => {
+                let follows_command = || matches!(chunks[index - 1].kind, ChunkKind::Request(request) if request.form == RequestForm::Command);
+                is_inside
+                    && !title.ends_in_separator
+                    && (title.starts_with_adverbial() || !follows_command())
+            }
             ChunkKind::LeadIn(LeadIn::Need)
                 if !title.has_word && index < last_content && chunks[index + 1].is_word() =>
             {

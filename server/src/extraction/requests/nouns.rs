@@ -1,22 +1,12 @@
-//! Parses requests for a notification or an alarm.
+//! Parses requests that are built on a noun: "set an alarm", "with a reminder".
 
-use super::text::{Cursor, phrase_set};
-use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, TIME_WORDS, is_at_phrase_end};
+use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, is_at_phrase_end};
 use crate::tasks::Reminder;
 
 /// The most words between "set" and "alarm", as in "set a 6 am daily gym alarm".
 const MAX_MODIFIER_COUNT: usize = 5;
 
-phrase_set!(
-    NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?, remember|reminder|remainder me,
-    remind to me, remind m|met,
-    be|get reminded|notified|alerted, need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up, give me a nudge"
-);
-phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
-phrase_set!(
-    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, wake up me, be woken|awakened|woke up?, give me a wakeup call, give me a wake up call,
-    a? wake up call, a? wakeup call"
-);
 phrase_set!(
     SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
     need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book,
@@ -45,93 +35,9 @@ phrase_set!(
     NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?, be|is? set up?, on|in my phone,
     to|that|which? will? go|goes off, to|that|which will? ring|rings|sound|sounds"
 );
-phrase_set!(
-    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so, for|about|of that|this one|event,
-    on? that|the day, on the same day, beforehand"
-);
-
-#[derive(Debug, Clone, Copy)]
-pub struct Request {
-    pub reminder: Reminder,
-    pub form: RequestForm,
-    /// It ends in "about it" or the like, so its subject is the task before it.
-    pub refers_back: bool,
-}
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum RequestForm {
-    /// "remind me", "set an alarm"
-    Command,
-    /// "wake me"
-    Wake,
-    /// "alarm" with no verb directly before it
-    Noun,
-}
-
-pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
-    let start = *cursor;
-    let (reminder, form) = if cursor.skip_phrase(&WAKE_PHRASES) {
-        (Reminder::Alarm, RequestForm::Wake)
-    } else if cursor.skip_phrase(&NOTIFY_PHRASES)
-        || cursor.try_parse(skip_bare_notify_verb).is_some()
-    {
-        cursor.try_parse(skip_other_recipients);
-        (Reminder::Notification, RequestForm::Command)
-    } else if let Some(reminder) = cursor.try_parse(parse_set_command) {
-        (reminder, RequestForm::Command)
-    } else {
-        (parse_noun_phrase(cursor)?, RequestForm::Noun)
-    };
-    let tokens = start.slice_to(*cursor);
-    let form = if tokens.iter().any(|token| token.word.starts_with("wake")) {
-        RequestForm::Wake
-    } else {
-        form
-    };
-    let refers_back = cursor.try_parse(skip_back_reference).is_some();
-    Some(Request {
-        reminder,
-        form,
-        refers_back,
-    })
-}
-
-/// "remind about the rent" is a request, and "remind Tom about the rent" is a task.
-fn skip_bare_notify_verb(cursor: &mut Cursor) -> Option<()> {
-    cursor.expect_phrase(&BARE_NOTIFY_VERBS)?;
-    let word = cursor.word();
-    (cursor.is_at_break()
-        || PREPOSITIONS.contains(word)
-        || TIME_WORDS.contains(word)
-        || matches!(word, "that" | "i" | "this"))
-    .then_some(())
-}
-
-/// Skips the end of "remind me and my friends".
-fn skip_other_recipients(cursor: &mut Cursor) -> Option<()> {
-    cursor.expect_word(&["and"])?;
-    cursor.skip_phrase(&DETERMINERS);
-    (!ACTION_VERBS.contains(cursor.take_word())
-        && matches!(cursor.word(), "to" | "that" | "about" | "of"))
-    .then_some(())
-}
-
-fn skip_back_reference(cursor: &mut Cursor) -> Option<()> {
-    cursor.expect_phrase(&BACK_REFERENCES)?;
-    let word = cursor.word();
-    let is_determiner = matches!(cursor.previous_word(), "this" | "that")
-        && !matches!(word, "tomorrow" | "tonight" | "today");
-    (cursor.is_at_break()
-        || matches!(
-            word,
-            "at" | "on" | "in" | "for" | "and" | "please" | "too" | "later"
-        )
-        || !is_determiner && TIME_WORDS.contains(word))
-    .then_some(())
-}
 
 /// Parses "set up an alarm". Of "set a gym alarm" it parses "set a", which leaves "gym" for the title.
-fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
+pub fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
     let verb = cursor.word();
     cursor.expect_phrase(&SET_VERBS)?;
     // "please do set an alarm"
@@ -169,7 +75,7 @@ fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
     is_request_noun(noun).then(|| get_noun_reminder(noun.word()))?
 }
 
-fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
+pub fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
     if !cursor.is_at(&REMINDER_LISTS) || !cursor.skip_word(&["to", "on", "in"]) {
         cursor.skip_word(&["with", "as"]);
     }
