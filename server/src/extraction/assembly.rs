@@ -17,7 +17,8 @@ use crate::tasks::{Priority, Reminder};
 
 phrase_set!(
     /// Words that describe an alarm or reminder without giving it a subject.
-    REQUEST_MODIFIERS = "early|backup|usual|regular|normal|recurring|repeating|daily|weekly|loud|quiet|silent|extra|morning|evening"
+    REQUEST_MODIFIERS = "early|backup|usual|regular|normal|recurring|repeating|daily|weekly|loud,
+    quiet|silent|extra|morning|evening"
 );
 
 /// Returns one task for each occurrence that the clause lists, which is usually one.

@@ -59,8 +59,10 @@ impl<'a> Chunk<'a> {
         }
     }
 
+    /// Musical notes, which speech recognizers write for music, do not count.
     pub fn is_emoji(&self) -> bool {
-        matches!(self.kind, ChunkKind::Symbol) && self.start.word().starts_with(|character| matches!(character, '\u{2600}'..='\u{2668}' | '\u{2670}'..='\u{27bf}' | '\u{1f000}'..))
+        let is_pictograph = |character| matches!(character, '☀'..='♨' | '♰'..='➿' | '🀀'..);
+        matches!(self.kind, ChunkKind::Symbol) && self.start.word().starts_with(is_pictograph)
     }
 
     /// True for "no," and "scratch that", after which the speaker restates the task.

@@ -12,7 +12,8 @@ use crate::tasks::{Priority, Reminder};
 
 phrase_set!(
     /// Words that make the "'s" before them an auxiliary: "the printer's broken".
-    PREDICATES = "broken|leaking|dripping|making|playing|acting|running|getting|coming|gone|got|been|not|nearly|almost|dead|flat|empty|full|stuck|blocked"
+    PREDICATES = "broken|leaking|dripping|making|playing|acting|running|getting|coming|gone|got,
+    been|not|nearly|almost|dead|flat|empty|full|stuck|blocked"
 );
 
 #[derive(Debug, Clone, Default)]

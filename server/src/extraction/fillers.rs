@@ -8,9 +8,10 @@ use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUN
 const MAX_PREAMBLE_LENGTH: usize = 12;
 
 phrase_set!(
-    POLITE_WORDS = "i|i'm|i'd|i'll|you|me|it|would|could|can|will|do|was|am|be|is|there|a|any|if|for|to|that|really|just,
-    hoping|wondering|think|appreciate|like|love|need|want|wish|mind|going|gonna|able|possible|way|chance|great|nice|helpful,
-    good|kind|enough|excuse|buddy|friend|dear|computer|assistant|jarvis|google"
+    POLITE_WORDS = "i|i'm|i'd|i'll|you|me|it|would|could|can|will|do|was|am|be|is|there|a|any|if,
+    for|to|that|really|just|hoping|wondering|think|appreciate|like|love|need|want|wish|mind|going,
+    gonna|able|possible|way|chance|great|nice|helpful|good|kind|enough|excuse|buddy|friend|dear,
+    computer|assistant|jarvis|google"
 );
 phrase_set!(
     HESITATIONS =
@@ -18,49 +19,67 @@ phrase_set!(
 );
 phrase_set!(
     /// Fillers before the first word of a title.
-    OPENING_FILLERS = "ok|okay|alright|right|well|yeah|yes|yep|hey|hi|hello|oh|ooh|now|just|really|probably|maybe,
-    like|actually|definitely|honestly|literally|quickly|still|perhaps|sorry|wait|anyway|anyways|finally|lastly,
-    firstly|secondly|thirdly|ugh|god|gosh|oops|yo, alexa|siri|olly|cortana|pda|bixby, hey|ok|okay google|computer|assistant,
-    all right, good morning|afternoon|evening, you know, i mean|said|think|guess|suppose|reckon, let me see|think, let's see, what else,
-    i was just? thinking that?, i just? remembered|realised|realized that?, by the way, btw, first of all, first off, at some point,
-    before i forget, i almost|nearly forgot, while i remember, while i'm at it, after that, if possible, hang|hold on,
-    one|a|the? more|last|other|first|second|third|next thing is?, another thing, my|the? jobs|tasks|plan|plans|priorities are|is to?, the thing is, a? couple|few of? things, two|three|four things, last but not least,
-    can|could|would|will you|u, can|could|may i|we, would you mind, is it possible to, are you able to, go ahead and,
-    i|i'd would? need|want|like|love you to, i was wondering if you could, if you could|can|would, do me a favor|favour and?,
-    be sure to, help me to?, note to self, arrange to, how about, you need|have to, you should|must"
+    OPENING_FILLERS = "ok|okay|alright|right|well|yeah|yes|yep|hey|hi|hello|oh|ooh|now|just,
+    really|probably|maybe|like|actually|definitely|honestly|literally|quickly|still|perhaps|sorry,
+    wait|anyway|anyways|finally|lastly|firstly|secondly|thirdly|ugh|god|gosh|oops|yo|alexa|siri,
+    olly|cortana|pda|bixby, hey|ok|okay google|computer|assistant, all right,
+    good morning|afternoon|evening, you know, i mean|said|think|guess|suppose|reckon,
+    let me see|think, let's see, what else, i was just? thinking that?,
+    i just? remembered|realised|realized that?, by the way, btw, first of all, first off,
+    at some point, before i forget, i almost|nearly forgot, while i remember, while i'm at it,
+    after that, if possible, hang|hold on,
+    one|a|the? more|last|other|first|second|third|next thing is?, another thing,
+    my|the? jobs|tasks|plan|plans|priorities are|is to?, the thing is, a? couple|few of? things,
+    two|three|four things, last but not least, can|could|would|will you|u, can|could|may i|we,
+    would you mind, is it possible to, are you able to, go ahead and,
+    i|i'd would? need|want|like|love you to, i was wondering if you could, if you could|can|would,
+    do me a favor|favour and?, be sure to, help me to?, note to self, arrange to, how about,
+    you need|have to, you should|must"
 );
 phrase_set!(
     /// Fillers that are a clause of their own or end one.
-    CLOSING_FILLERS = "thanks|thx|cheers|bye|goodbye|ok|okay|yeah|too|though, thank you very|so? much?, thanks a lot, as well, for me,
-    thanks for watching|listening, thank you for watching|listening, see you next? time|later|soon?, like and subscribe, subscribe,
-    i think|guess|suppose, you know, or something|whatever, and stuff, if you can|could|would, will|would|can|could you,
-    that's about? it|all|everything for? now|today?, that is it|all|everything, that'll be all, never mind, nevermind, at some point,
-    so that? i don't|won't forget, so that? i do|will not forget, before i forget, i keep forgetting, so i remember,
-    set|add|save|note|mark|schedule it|that|this up|down?, write|put|jot it|that|this down, make a note of it|that|this"
+    CLOSING_FILLERS = "thanks|thx|cheers|bye|goodbye|ok|okay|yeah|too|though,
+    thank you very|so? much?, thanks a lot, as well, for me, thanks for watching|listening,
+    thank you for watching|listening, see you next? time|later|soon?, like and subscribe,
+    subscribe, i think|guess|suppose, you know, or something|whatever, and stuff,
+    if you can|could|would, will|would|can|could you,
+    that's about? it|all|everything for? now|today?, that is it|all|everything, that'll be all,
+    never mind, nevermind, at some point, so that? i don't|won't forget,
+    so that? i do|will not forget, before i forget, i keep forgetting, so i remember,
+    set|add|save|note|mark|schedule it|that|this up|down?, write|put|jot it|that|this down,
+    make a note of it|that|this"
 );
 phrase_set!(
     /// What speech recognizers write for silence, and what people say when they have no task.
     NON_TASK_WORDS = "you|no|nothing|the|it|blank_audio|silence|applause|inaudible|laughter"
 );
 phrase_set!(
-    SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep|beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
+    SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep,
+    beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
 phrase_set!(PLACEHOLDER_ACTIONS = "do|set|make|schedule it|that, get it|that done, it is, it's");
 phrase_set!(
-    OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would? also|really|still|just|probably|definitely|actually? also|really|still|just|probably|definitely? need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
-    i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely? should|must|gotta|better|wanna|gonna|shall,
-    i|we had better, i've been meaning to, i keep meaning|forgetting to, i|we mustn't|can't forget to|about?, i|we must not forget to|about?,
-    don't let me? forget to|about|that?, don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that,
+    OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would?
+        also|really|still|just|probably|definitely|actually?
+        also|really|still|just|probably|definitely?
+        need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
+    i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely?
+        should|must|gotta|better|wanna|gonna|shall, i|we had better, i've been meaning to,
+    i keep meaning|forgetting to, i|we mustn't|can't forget to|about?,
+    i|we must not forget to|about?, don't let me? forget to|about|that?,
+    don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that,
     not to? forget to|about|that?, make sure to|i|we, make sure that i|we,
-    i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to, it's time to,
-    need|needs|ought to, gotta, let's, tell me to"
+    i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to,
+    it's time to, need|needs|ought to, gotta, let's, tell me to"
 );
 phrase_set!(
     /// Obligations that need the start of a clause, since they also occur inside one.
-    OPENING_OBLIGATIONS = "have|got|want to, must|should, i|we will, i'll|we'll, try to|and, time to, remember"
+    OPENING_OBLIGATIONS = "have|got|want to, must|should, i|we will, i'll|we'll, try to|and,
+    time to, remember"
 );
 phrase_set!(
-    STATEMENTS = "i|we also? have got? a|an?, i've|we've also? got a|an?, i|we got a|an, there's a|an, there is a|an, there will be a|an"
+    STATEMENTS = "i|we also? have got? a|an?, i've|we've also? got a|an?, i|we got a|an,
+    there's a|an, there is a|an, there will be a|an"
 );
 phrase_set!(NEEDS = "i|we also|really|still|just? need|want, i'd like, i would like");
 

@@ -10,34 +10,42 @@ const MAX_ITEM_LENGTH: usize = 20;
 const MAX_EVENT_NAME_LENGTH: usize = 4;
 
 phrase_set!(
-    ADD_VERBS = "add|put|insert|include|place|enter|stick|pop|schedule|save|mark|list|throw|set|create|make,
-    write|note|jot|pencil|log|record|put down|in?, make sure that?, i need|want, i'd like"
+    ADD_VERBS = "add|put|insert|include|place|enter|stick|pop|schedule|save|mark|list|throw|set,
+    create|make, write|note|jot|pencil|log|record|put down|in?, make sure that?, i need|want,
+    i'd like"
 );
 phrase_set!(
     DESTINATION_OPENERS = "to|on|in|onto|into|under,
-    add|put|include|place|insert|save|mark|write|note|enter it|that|this|them down? to|on|in|onto|into,
-    to? be? added|put|placed|included|listed to|on|in|onto, needs|has to be|go added|put? to|on|onto, is|are on"
+    add|put|include|place|insert|save|mark|write|note|enter it|that|this|them down?
+        to|on|in|onto|into, to? be? added|put|placed|included|listed to|on|in|onto,
+    needs|has to be|go added|put? to|on|onto, is|are on"
 );
 phrase_set!(
-    LIST_MODIFIERS = "current|daily|work|personal|google|house|household|spring|cleaning|weekly|today's|general|main"
+    LIST_MODIFIERS = "current|daily|work|personal|google|house|household|spring|cleaning|weekly,
+    today's|general|main"
 );
 phrase_set!(
     LIST_NAMES = "calendar|agenda|diary|planner|todolist|checklist, todo|todos|tasks|chores list?,
-    task|chore|errand|errands|housework list, to do|dos|do's list|lists?, things to do list?, list of to do|dos|do's,
-    list of things|stuff|tasks|chores|items|errands|todos|housework, list of things|stuff|tasks|chores|items that? i? need|have? to do|complete|accomplish|get done?"
+    task|chore|errand|errands|housework list, to do|dos|do's list|lists?, things to do list?,
+    list of to do|dos|do's, list of things|stuff|tasks|chores|items|errands|todos|housework,
+    list of things|stuff|tasks|chores|items that? i? need|have? to do|complete|accomplish|get
+        done?"
 );
 phrase_set!(
-    NEW_ITEMS = "add|create|make|set|schedule|put|new up|in? a|an|the? new? calendar? event|task|item|entry|todo,
-    add|create|make a? new? to do item?, i need|want a|an event|entry|task, make|take|add a note, note that,
-    jot|write|note down, mark my|the calendar, calendar event|entry"
+    NEW_ITEMS = "add|create|make|set|schedule|put|new up|in? a|an|the? new? calendar?
+        event|task|item|entry|todo, add|create|make a? new? to do item?,
+    i need|want a|an event|entry|task, make|take|add a note, note that, jot|write|note down,
+    mark my|the calendar, calendar event|entry"
 );
 phrase_set!(
-    HEADINGS = "my? to do|dos list?, my? todo|todos list?, tasks|task|note|notes|errands|chores, things|stuff to do, things i need to do"
+    HEADINGS = "my? to do|dos list?, my? todo|todos list?, tasks|task|note|notes|errands|chores,
+    things|stuff to do, things i need to do"
 );
 phrase_set!(
     /// Words that introduce the name of an alarm or an event.
-    pub LABEL_PHRASES = "and? label|name|title|call it|this as?, and? input|with the? name|label|title as|of?,
-    labeled|labelled|titled|named|called|entitled|saying|as, that says"
+    pub LABEL_PHRASES = "and? label|name|title|call it|this as?,
+    and? input|with the? name|label|title as|of?, labeled|labelled|titled|named|called|entitled,
+    saying|as, that says"
 );
 
 /// Skips "to my to-do list" or "add it to the calendar".

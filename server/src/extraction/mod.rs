@@ -3,7 +3,7 @@
 //! | Step | Module | Output |
 //! |---|---|---|
 //! | 1 | `text` | Tokens with normalized spelling |
-//! | 2 | `scanner`, using `schedule`, `requests`, `priority`, `fillers`, `lists` | Chunks: tokens with a role |
+//! | 2 | `scanner`, using `schedule`, `requests`, `priority`, `fillers`, `lists` | Chunks |
 //! | 3 | `boundaries` | Clauses |
 //! | 4 | `grouping` | One clause for each task |
 //! | 5 | `scope` | The dates and requests that cover several tasks |

@@ -6,11 +6,13 @@ use super::vocabulary::is_at_phrase_end;
 use crate::tasks::Priority;
 
 phrase_set!(
-    OPENERS = "that's|it's|its|that|this|it|which|they're|these one|one's? is|are?, that|this one's, is|are,
-    there's, there is, mark|flag|make|set|put it|that|this? down? as|to?, with|as|at"
+    OPENERS = "that's|it's|its|that|this|it|which|they're|these one|one's? is|are?,
+    that|this one's, is|are, there's, there is, mark|flag|make|set|put it|that|this? down? as|to?,
+    with|as|at"
 );
 phrase_set!(
-    INTENSIFIERS = "a|an|really|very|super|quite|pretty|extremely|so|kinda|fairly|definitely|also|just|only|most|the, kind|sort of, a bit"
+    INTENSIFIERS = "a|an|really|very|super|quite|pretty|extremely|so|kinda|fairly|definitely|also,
+    just|only|most|the, kind|sort of, a bit"
 );
 phrase_set!(
     HIGH = "urgent|urgently|asap|important|importantly, as soon as possible, as soon as i|you can,
@@ -22,7 +24,8 @@ phrase_set!(
 phrase_set!(
     LOW = "low|lowest|lower priority|importance, priority :? is? low, unimportant|non-urgent,
     no real|big|great? rush|hurry, not in a|any rush|hurry,
-    not|isn't|nothing really|very|that|so|super|too? a? urgent|important|priority, not a? high|top priority"
+    not|isn't|nothing really|very|that|so|super|too? a? urgent|important|priority,
+    not a? high|top priority"
 );
 phrase_set!(CLOSERS = "though|tho|too, on|with|for that|this|it one?, at all");
 

@@ -18,11 +18,13 @@ use crate::tasks::Reminder;
 const MAX_QUOTATION_LENGTH: usize = 12;
 
 phrase_set!(
-    CONJUNCTIONS = "and|then|also|plus|but|so|oh|anyway|okay|alright, as well as, after|before that, afterwards"
+    CONJUNCTIONS = "and|then|also|plus|but|so|oh|anyway|okay|alright, as well as,
+    after|before that, afterwards"
 );
 phrase_set!(
     /// Words that link a request to its subject.
-    CONNECTIVES = "to|that|about|of|for|regarding|re, for me|us to, so that? i can?, that? it's time to|for, when it's time to"
+    CONNECTIVES = "to|that|about|of|for|regarding|re, for me|us to, so that? i can?,
+    that? it's time to|for, when it's time to"
 );
 phrase_set!(SEQUENCE_WORDS = "first|second|third|next|last, number one|two|three|four");
 phrase_set!(ANOTHER_REQUEST = "set|add|make? one|another one|more?");

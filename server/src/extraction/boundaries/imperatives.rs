@@ -11,22 +11,28 @@ use crate::extraction::vocabulary::{
 phrase_set!(OBJECT_OPENERS = "the|my|a|an|our|his|their|some|it|them");
 phrase_set!(
     /// Action verbs that are also common nouns or adjectives: "a dentist visit", "the lesson plan".
-    NOUN_CAPABLE_VERBS = "alert|answer|book|call|catch|change|charge|check|claim|clean|clear|close|complete|contact|cook|cut|deal,
-    drive|drop|edit|email|empty|feed|fit|fix|fly|fold|forward|help|hire|hoover|leave|load|lock|look|measure|meet|move|open|order,
-    pack|pay|pick|plan|prep|print|purchase|push|refill|refund|repair|reply|research|reserve|reset|return|review|run|scan|schedule,
-    scrub|set|share|sign|sort|start|stop|stretch|study|swap|swim|talk|text|transfer|trim|turn|update|upgrade|upload|use|vacuum|visit,
-    vote|walk|wash|watch|wear|wipe|wish|jog|chase|be|have|do|come|go|let|see|say|try|keep|thank|rsvp|download|build|delete|prune"
+    NOUN_CAPABLE_VERBS = "alert|answer|book|call|catch|change|charge|check|claim|clean|clear,
+    close|complete|contact|cook|cut|deal|drive|drop|edit|email|empty|feed|fit|fix|fly|fold,
+    forward|help|hire|hoover|leave|load|lock|look|measure|meet|move|open|order|pack|pay|pick|plan,
+    prep|print|purchase|push|refill|refund|repair|reply|research|reserve|reset|return|review|run,
+    scan|schedule|scrub|set|share|sign|sort|start|stop|stretch|study|swap|swim|talk|text|transfer,
+    trim|turn|update|upgrade|upload|use|vacuum|visit|vote|walk|wash|watch|wear|wipe|wish|jog,
+    chase|be|have|do|come|go|let|see|say|try|keep|thank|rsvp|download|build|delete|prune"
 );
 
 phrase_set!(
     /// Noun-capable verbs that are far more often verbs when a bare noun follows: "book flights".
-    COMMON_VERBS = "call|email|book|pay|clean|fix|check|order|text|wash|return|print|update|review|schedule|feed|empty|charge|pack"
+    COMMON_VERBS = "call|email|book|pay|clean|fix|check|order|text|wash|return|print|update,
+    review|schedule|feed|empty|charge|pack"
 );
 phrase_set!(
-    PREPOSITIONAL_VERBS = "work on, head|pop|nip|swing|cycle to|into|in|over|by|round, hand|log|plug|type in|into, search|shop for, touch base"
+    PREPOSITIONAL_VERBS = "work on, head|pop|nip|swing|cycle to|into|in|over|by|round,
+    hand|log|plug|type in|into, search|shop for, touch base"
 );
+phrase_set!(VERB_LIKE_NAMES = "mark|bill|chase|chuck");
 phrase_set!(
-    ADJECTIVES = "new|old|big|small|little|good|nice|last|next|first|second|other|quick|full|free|extra|spare|monthly|annual|weekly|final"
+    ADJECTIVES = "new|old|big|small|little|good|nice|last|next|first|second|other|quick|full|free,
+    extra|spare|monthly|annual|weekly|final"
 );
 
 /// Whether `chunk`, the first word after a comma, "and" or a date, is a verb.
@@ -34,35 +40,36 @@ phrase_set!(
 /// `is_in_list` says that the clause before it lists things, so "paint" is more likely one of them.
 pub fn is_verb_after_separator(chunk: &Chunk, is_in_list: bool) -> bool {
     let (word, next) = (chunk.start.word(), chunk.end);
-    if chunk.get_tokens().len() > 1 {
+    let is_name = chunk.start.is_capitalized()
+        && chunk.start.previous_word() == "and"
+        && VERB_LIKE_NAMES.contains(word);
+    if is_name || chunk.get_tokens().len() > 1 {
         return false;
     }
-    let is_name = chunk.start.is_capitalized()
-        && matches!(chunk.start.previous_word(), "and")
-        && matches!(word, "mark" | "bill" | "chase" | "chuck");
     if ACTION_VERBS.contains(word) {
         let stands_alone = next.is_at_break() || matches!(next.word(), "and" | "from" | "of");
-        let is_list_item = is_in_list && stands_alone && NOUN_CAPABLE_VERBS.contains(word);
-        return !is_name && !is_list_item;
+        return !(is_in_list && stands_alone && NOUN_CAPABLE_VERBS.contains(word));
     }
     if NOUN_LIKE_VERBS.contains(word) {
-        let has_bare_object = !is_at_phrase_end(next);
-        return !is_name
-            && (is_at_verb_object(next)
-                || chunk.start.is_at(&PREPOSITIONAL_VERBS)
-                || !is_in_list && (has_bare_object || INTRANSITIVE_VERBS.contains(word)));
+        let has_object = is_at_verb_object(next) || chunk.start.is_at(&PREPOSITIONAL_VERBS);
+        let may_be_verb = !is_at_phrase_end(next) || INTRANSITIVE_VERBS.contains(word);
+        return has_object || may_be_verb && !is_in_list;
     }
-    !is_function_word(word)
-        && !chunk.start.is_capitalized()
-        && !PEOPLE.contains(word)
-        && !word.ends_with("ing")
-        && (!word.ends_with('s') || word.ends_with("ss") || PARTICLES.contains(next.word()))
+    is_unlisted_verb(chunk.start)
+}
+
+/// True for "creosote the shed" and "gas up the car".
+fn is_unlisted_verb(cursor: Cursor) -> bool {
+    let word = cursor.word();
+    let mut object = cursor.step_forward();
+    let has_particle = object.skip_phrase(&PARTICLES);
+    let is_plural = word.ends_with('s') && !word.ends_with("ss") && !has_particle;
+    let is_inflected = is_plural || word.ends_with("ing");
+    let is_other_class = is_function_word(word) || PEOPLE.contains(word) || cursor.is_capitalized();
+    object.is_at(&OBJECT_OPENERS)
         && word.starts_with(char::is_alphabetic)
-        && OBJECT_OPENERS.contains(if PARTICLES.contains(next.word()) {
-            next.step_forward().word()
-        } else {
-            next.word()
-        })
+        && !is_inflected
+        && !is_other_class
 }
 
 /// Whether `chunk` is a verb although it directly follows another task's last word, as in

@@ -14,17 +14,20 @@ use crate::tasks::Reminder;
 
 phrase_set!(
     /// Second verbs that finish the first one's task: "call Jo and tell her the news".
-    pub CONTINUATIONS = "let him|her|them know, say, tell|ask|wish|thank|remind|invite him|her|them"
+    pub CONTINUATIONS = "let him|her|them know, say,
+    tell|ask|wish|thank|remind|invite him|her|them"
 );
 phrase_set!(
     CONTACT_VERBS = "call|phone|ring|email|contact|text|message|visit|see|meet|speak|talk|go"
 );
 phrase_set!(
     CONTACT_PURPOSES = "ask|see|check if|whether|what|when|how|where|why, find out, ask about|for,
-    make|schedule|book|get|set|cancel|confirm|change|reschedule up? an|a|the|my? appointment|reservation|booking"
+    make|schedule|book|get|set|cancel|confirm|change|reschedule up? an|a|the|my?
+        appointment|reservation|booking"
 );
 phrase_set!(
-    ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at, go shopping"
+    ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at,
+    go shopping"
 );
 
 /// Whether a new task starts at the chunk at `start`, which follows `clause` and a separator.
@@ -137,10 +140,10 @@ fn is_dated_item(chunks: &[Chunk], clause: &Clause, next: &Clause, is_conjunctio
     let is_timed = next
         .schedule
         .is_some_and(|schedule| schedule.has_exact_time());
+    let is_unrelated_event =
+        is_event && !clause.has_event_noun && (is_timed || lists_things(chunks, clause));
     (is_event || is_statement) && competes
-        || is_after_action
-            && (is_statement
-                || is_event && !clause.has_event_noun && (is_timed || lists_things(chunks, clause)))
+        || is_after_action && (is_statement || is_unrelated_event)
 }
 
 fn ends_in_schedule(chunks: &[Chunk], clause: &Clause) -> bool {

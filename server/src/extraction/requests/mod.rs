@@ -10,19 +10,26 @@ use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, TIME_WORDS};
 use crate::tasks::Reminder;
 
 phrase_set!(
-    NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?, remember|reminder|remainder me,
-    remind to me, remind m|met,
-    be|get reminded|notified|alerted, need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up, give me a nudge"
+    NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?,
+    remember|reminder|remainder me, remind to me, remind m|met, be|get reminded|notified|alerted,
+    need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up,
+    give me a nudge"
 );
 phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
-    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, wake up me, be woken|awakened|woke up?, give me a wakeup call, give me a wake up call,
-    a? wake up call, a? wakeup call"
+    WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, wake up me,
+    be woken|awakened|woke up?, give me a wakeup call, give me a wake up call, a? wake up call,
+    a? wakeup call"
 );
 phrase_set!(
-    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so, for|about|of that|this one|event,
-    on? that|the day, on the same day, beforehand"
+    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so,
+    for|about|of that|this one|event, on? that|the day, on the same day, beforehand"
 );
+
+phrase_set!(BACK_REFERENCE_ENDS = "at|on|in|for|and|please|too|later|today|tomorrow|tonight");
+
+/// The most tokens up to the "me" of "remind my sister and me".
+const MAX_RECIPIENTS_LENGTH: usize = 4;
 
 #[derive(Debug, Clone, Copy)]
 pub struct Request {
@@ -44,24 +51,14 @@ pub enum RequestForm {
 
 pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
     let start = *cursor;
-    let (reminder, form) = if cursor.skip_phrase(&WAKE_PHRASES) {
-        (Reminder::Alarm, RequestForm::Wake)
-    } else if cursor.skip_phrase(&NOTIFY_PHRASES)
-        || cursor.try_parse(skip_bare_notify_verb).is_some()
+    let (reminder, mut form) = parse_request_phrase(cursor)?;
+    if start
+        .slice_to(*cursor)
+        .iter()
+        .any(|token| token.word.starts_with("wake"))
     {
-        cursor.try_parse(skip_other_recipients);
-        (Reminder::Notification, RequestForm::Command)
-    } else if let Some(reminder) = cursor.try_parse(parse_set_command) {
-        (reminder, RequestForm::Command)
-    } else {
-        (parse_noun_phrase(cursor)?, RequestForm::Noun)
-    };
-    let tokens = start.slice_to(*cursor);
-    let form = if tokens.iter().any(|token| token.word.starts_with("wake")) {
-        RequestForm::Wake
-    } else {
-        form
-    };
+        form = RequestForm::Wake;
+    }
     let refers_back = cursor.try_parse(skip_back_reference).is_some();
     Some(Request {
         reminder,
@@ -70,11 +67,25 @@ pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
     })
 }
 
+fn parse_request_phrase(cursor: &mut Cursor) -> Option<(Reminder, RequestForm)> {
+    if cursor.skip_phrase(&WAKE_PHRASES) {
+        return Some((Reminder::Alarm, RequestForm::Wake));
+    }
+    if cursor.skip_phrase(&NOTIFY_PHRASES) || cursor.try_parse(skip_bare_notify_verb).is_some() {
+        cursor.try_parse(skip_other_recipients);
+        return Some((Reminder::Notification, RequestForm::Command));
+    }
+    match cursor.try_parse(parse_set_command) {
+        Some(reminder) => Some((reminder, RequestForm::Command)),
+        None => Some((parse_noun_phrase(cursor)?, RequestForm::Noun)),
+    }
+}
+
 /// "remind about the rent" is a request, and "remind Tom about the rent" is a task.
 fn skip_bare_notify_verb(cursor: &mut Cursor) -> Option<()> {
     cursor.expect_phrase(&BARE_NOTIFY_VERBS)?;
     // "remind Al and me"
-    let speaker = cursor.iter_sentence(4).find(|later| {
+    let speaker = cursor.iter_sentence(MAX_RECIPIENTS_LENGTH).find(|later| {
         later.previous_word() == "and" && matches!(later.word(), "me" | "i" | "myself")
     });
     if let Some(speaker) = speaker {
@@ -100,14 +111,8 @@ fn skip_other_recipients(cursor: &mut Cursor) -> Option<()> {
 
 fn skip_back_reference(cursor: &mut Cursor) -> Option<()> {
     cursor.expect_phrase(&BACK_REFERENCES)?;
-    let word = cursor.word();
-    let is_determiner = matches!(cursor.previous_word(), "this" | "that")
-        && !matches!(word, "tomorrow" | "tonight" | "today");
-    (cursor.is_at_break()
-        || matches!(
-            word,
-            "at" | "on" | "in" | "for" | "and" | "please" | "too" | "later"
-        )
-        || !is_determiner && TIME_WORDS.contains(word))
-    .then_some(())
+    // The "this" of "remind me this Friday" belongs to the date.
+    let is_before_date =
+        TIME_WORDS.contains(cursor.word()) && !matches!(cursor.previous_word(), "this" | "that");
+    (cursor.is_at_break() || cursor.is_at(&BACK_REFERENCE_ENDS) || is_before_date).then_some(())
 }

@@ -8,71 +8,84 @@ use crate::tasks::Reminder;
 const MAX_MODIFIER_COUNT: usize = 5;
 
 phrase_set!(
-    SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange|place|get|have,
-    need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring|sound|sent|sets|setting|book,
-    turn|switch|change|reset on?, make sure that?, fix an,
-    configure|initiate|prepare|register|insert|include|input|enter|provide|issue|plan|trigger|note|open|engage|select"
+    SET_VERBS = "set|setup|create|make|add|schedule|put|program|generate|start|give|send|arrange,
+    place|get|have|need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring,
+    sound|sent|sets|setting|book, turn|switch|change|reset on?, make sure that?, fix an,
+    do|get|like|need|want set|create|make, configure|initiate|prepare|register|insert|include,
+    input|enter|provide|issue|plan|trigger|note|open|engage|select"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
-    NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more|additional|second|calendar, wake up, wakeup"
+    NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more,
+    additional|second|calendar, wake up, wakeup"
 );
 phrase_set!(pub REMINDER_LISTS = "to|on|in my|the reminders|reminder");
 phrase_set!(ALARM_NOUNS = "alarm|alarms");
 phrase_set!(NOTIFICATION_NOUNS = "reminder|reminders|notification");
+phrase_set!(CREATE_VERBS = "set|setup|create|add|make");
+phrase_set!(REQUEST_OPENERS = "with|as|and|me|please");
 phrase_set!(
-    /// Nouns that are a request only directly after "set a".
-    WEAK_NOUNS = "alert|remainder|remind|timer"
+    /// Words that make any alarm or reminder after them the object of a task.
+    OBJECT_MARKERS = "buy|cancel|delete|remove|fix|off|no|without"
 );
 phrase_set!(
-    DEVICE_MODIFIERS = "smoke|fire|car|burglar|house|security|door|monoxide|co|false|intruder|shop|office|panic|home"
+    /// Words that do so before a determiner, as action verbs do.
+    DEFINITE_OBJECT_MARKERS = "about|to|from|test|snooze|disable|silence"
 );
 phrase_set!(
-    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy|man|people|installer|bell|fob|letter|letters|email|emails|cards|settings|off,
-    serviced|fixed|repaired|installed|fitted|checked|tested|replaced"
+    DEVICE_MODIFIERS = "smoke|fire|car|burglar|house|security|door|monoxide|co|false|intruder,
+    shop|office|panic|home"
 );
 phrase_set!(
-    NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?, be|is? set up?, on|in my phone,
-    to|that|which? will? go|goes off, to|that|which will? ring|rings|sound|sounds"
+    DEVICE_NOUNS = "clock|clocks|company|system|code|battery|batteries|panel|engineer|sensor|guy,
+    man|people|installer|bell|fob|letter|letters|email|emails|cards|settings|off|serviced|fixed,
+    repaired|installed|fitted|checked|tested|replaced"
+);
+phrase_set!(
+    NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?,
+    be|is? set up?, on|in my phone, to|that|which? will? go|goes off,
+    to|that|which will? ring|rings|sound|sounds"
 );
 
-/// Parses "set up an alarm". Of "set a gym alarm" it parses "set a", which leaves "gym" for the title.
+/// Parses "set up an alarm". Of "set a gym alarm" it parses "set a", leaving "gym" for the title.
 pub fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
-    let verb = cursor.word();
+    let start = *cursor;
     cursor.expect_phrase(&SET_VERBS)?;
-    // "please do set an alarm"
-    if matches!(verb, "do" | "get" | "like" | "need" | "want") {
-        cursor.skip_word(&["set", "create", "make"]);
-    }
     cursor.skip_phrase(&SET_PARTICLES);
     skip_noun_openers(cursor);
-    let is_alert = cursor.word() == "alert" && cursor.previous_word() == "an";
-    if is_alert
-        || matches!(verb, "set" | "create" | "add" | "make" | "setup") && cursor.is_at(&WEAK_NOUNS)
-    {
-        return Some(if cursor.take_word() == "timer" {
-            Reminder::Alarm
-        } else {
-            Reminder::Notification
-        });
+    if let Some(reminder) = cursor.try_parse(|cursor| parse_weak_noun(cursor, start.word())) {
+        return Some(reminder);
     }
     if let Some(reminder) = get_noun_reminder(cursor.word()) {
-        let is_clock_setting = verb == "set" && cursor.step_forward().word() == "clock";
+        let is_clock_setting = start.word() == "set" && cursor.step_forward().word() == "clock";
         (is_clock_setting || is_request_noun(*cursor)).then_some(())?;
         skip_noun(cursor);
         return Some(reminder);
     }
-    let noun = cursor
+    let mut modifiers = cursor
         .iter_sentence(MAX_MODIFIER_COUNT + 1)
-        .take_while(|word| {
-            !word.is_at_break()
-                && !PREPOSITIONS.contains(word.word())
-                && !DETERMINERS.contains(word.word())
-                && word.word() != "and"
-                && !SET_VERBS.contains(word.word())
-        })
-        .find(|word| get_noun_reminder(word.word()).is_some())?;
-    is_request_noun(noun).then(|| get_noun_reminder(noun.word()))?
+        .take_while(|word| can_modify_noun(*word));
+    modifiers.find_map(|word| get_noun_reminder(word.word()).filter(|_| is_request_noun(word)))
+}
+
+/// Parses a noun that is a request only as the direct object of certain verbs.
+fn parse_weak_noun(cursor: &mut Cursor, verb: &str) -> Option<Reminder> {
+    let is_created = CREATE_VERBS.contains(verb);
+    let has_article = cursor.previous_word() == "an";
+    match cursor.take_word() {
+        "timer" if is_created => Some(Reminder::Alarm),
+        "remainder" | "remind" if is_created => Some(Reminder::Notification),
+        "alert" if is_created || has_article => Some(Reminder::Notification),
+        _ => None,
+    }
+}
+
+fn can_modify_noun(cursor: Cursor) -> bool {
+    let word = cursor.word();
+    let ends_phrase = [&PREPOSITIONS, &DETERMINERS, &SET_VERBS]
+        .iter()
+        .any(|words| words.contains(word));
+    !cursor.is_at_break() && word != "and" && !ends_phrase
 }
 
 pub fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
@@ -95,20 +108,15 @@ fn skip_noun_openers(cursor: &mut Cursor) {
 
 fn skip_noun(cursor: &mut Cursor) {
     cursor.take_word();
-    while cursor
-        .try_parse(|cursor| {
-            cursor
-                .expect_phrase(&NOUN_CLOSERS)
-                .filter(|()| is_closer_complete(*cursor))
-        })
-        .is_some()
-    {}
+    while cursor.try_parse(skip_noun_closer).is_some() {}
 }
 
-/// "to ring" is part of the request in "an alarm to ring at 6", but not in "an alarm to ring the bank".
-fn is_closer_complete(cursor: Cursor) -> bool {
-    !matches!(cursor.previous_word(), "ring" | "sound" | "set" | "up")
-        || is_at_phrase_end(cursor) && !DETERMINERS.contains(cursor.word())
+/// Skips the "to ring" of "an alarm to ring at 6", but not of "an alarm to ring the bank".
+fn skip_noun_closer(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_phrase(&NOUN_CLOSERS)?;
+    let can_take_object = matches!(cursor.previous_word(), "ring" | "sound" | "set" | "up");
+    let has_object = !is_at_phrase_end(*cursor) || DETERMINERS.contains(cursor.word());
+    (!can_take_object || !has_object).then_some(())
 }
 
 fn get_noun_reminder(word: &str) -> Option<Reminder> {
@@ -135,23 +143,14 @@ fn is_request_noun(cursor: Cursor) -> bool {
     for earlier in earlier_words {
         let word = earlier.word();
         if earlier.is_at_break()
-            || matches!(word, "with" | "as" | "and" | "me" | "please")
+            || REQUEST_OPENERS.contains(word)
             || earlier.is_at(&REMINDER_LISTS)
             || earlier.is_at(&SET_VERBS)
         {
             return true;
         }
-        if has_determiner
-            && (ACTION_VERBS.contains(word)
-                || matches!(
-                    word,
-                    "about" | "to" | "from" | "off" | "test" | "snooze" | "disable" | "silence"
-                ))
-            || matches!(
-                word,
-                "buy" | "cancel" | "delete" | "remove" | "fix" | "off" | "no" | "without"
-            )
-        {
+        let takes_object = ACTION_VERBS.contains(word) || DEFINITE_OBJECT_MARKERS.contains(word);
+        if OBJECT_MARKERS.contains(word) || has_determiner && takes_object {
             return false;
         }
         has_determiner |= DETERMINERS.contains(word);

@@ -1,25 +1,20 @@
 //! Parses days of a month: "March 3rd", "the 15th", "end of the month".
 
 use super::dates::get_weekday;
+use super::months::{get_month_number, parse_month, parse_year};
 use super::named_dates::parse_named_date;
 use super::numeric_dates::parse_numeric_date;
 use super::{Day, DayOfMonth, Month, RANGE_WORDS, Schedule, Year};
-use crate::extraction::text::numbers::{
-    parse_cardinal, parse_digits, parse_ordinal, starts_with_digit,
-};
+use crate::extraction::text::numbers::{parse_cardinal, parse_ordinal, starts_with_digit};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::is_at_phrase_end;
 
 phrase_set!(MONTH_END = "end, last day");
 phrase_set!(MONTH_START = "start|beginning");
-phrase_set!(THIS_MONTH = "this month");
-phrase_set!(NEXT_MONTH = "the? next month");
-phrase_set!(ANY_MONTH = "the|every|each? month");
 phrase_set!(
     /// Words that make the number before them a time or a quantity, and not a day.
     UNITS = "am|pm|o'clock|times|minutes|hours|days|weeks|miles|people|percent|dollars|pounds"
 );
-phrase_set!(NEXT_YEAR = "next year");
 
 /// `is_expected` says that the preceding words announce a date, as "on" does.
 pub fn parse_calendar_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
@@ -67,36 +62,46 @@ fn parse_month_then_day(cursor: &mut Cursor) -> Option<Day> {
 }
 
 fn parse_day_then_month(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
+    let follows_on = cursor.previous_word() == "on";
     let has_article = cursor.skip_word(&["the"]);
-    let start = *cursor;
+    let is_ordinal = cursor.peek(parse_ordinal).is_some();
+    let has_digits = starts_with_digit(cursor.word());
     let day = parse_day_of_month(cursor)?;
     skip_range_end(cursor);
-    let is_ordinal = start.peek(parse_ordinal).is_some();
-    let month = cursor.try_parse(|cursor| {
-        let has_preposition = cursor.skip_word(&["of"]) || is_ordinal && cursor.skip_word(&["in"]);
-        let month = parse_month(cursor)?;
-        let is_named = matches!(month, Month::Named { .. });
-        (has_preposition && (is_ordinal || !matches!(day, DayOfMonth::Number(_)))
-            || is_ordinal && month != Month::Any
-            || is_named)
-            .then_some(month)
-    });
-    if let Some(month) = month {
+    if let Some(month) = cursor.try_parse(|cursor| parse_month_after_day(cursor, day, is_ordinal)) {
         return Some(Day::InMonth { month, day });
     }
-    let is_announced = is_expected || has_article && starts_with_digit(start.word());
-    // "on the 18" is a day, as is "on 18", which cannot be an hour.
-    let is_cardinal_day = start.step_back().is_some_and(|previous| {
-        previous.word() == "on" && matches!(day, DayOfMonth::Number(13..))
-            || has_article && previous.previous_word() == "on"
-    });
-    let is_day = (is_ordinal || is_cardinal_day)
-        && is_announced
-        && (has_article || starts_with_digit(start.word()))
-        && matches!(day, DayOfMonth::Number(_));
+    let DayOfMonth::Number(number) = day else {
+        return None;
+    };
+    let is_day = match (is_ordinal, has_article) {
+        (true, true) => is_expected || has_digits,
+        (true, false) => is_expected && has_digits,
+        (false, true) => follows_on,
+        // "on 6" may be an hour.
+        (false, false) => follows_on && has_digits && number > 12,
+    };
     (is_day && is_at_phrase_end(*cursor)).then_some(Day::InMonth {
         month: Month::Any,
         day,
+    })
+}
+
+fn parse_month_after_day(cursor: &mut Cursor, day: DayOfMonth, is_ordinal: bool) -> Option<Month> {
+    let is_cardinal = !is_ordinal && matches!(day, DayOfMonth::Number(_));
+    // The "7" of "at 7 March 5th" is an hour.
+    if is_cardinal
+        && cursor
+            .peek(|cursor| parse_month_then_day(cursor).filter(|_| is_at_phrase_end(*cursor)))
+            .is_some()
+    {
+        return None;
+    }
+    let has_preposition = cursor.skip_word(&["of"]) || is_ordinal && cursor.skip_word(&["in"]);
+    parse_month(cursor).filter(|month| match month {
+        Month::Named { .. } => true,
+        Month::Offset(_) => is_ordinal || has_preposition && !is_cardinal,
+        Month::Any => has_preposition && !is_cardinal,
     })
 }
 
@@ -104,8 +109,8 @@ fn parse_day_of_month(cursor: &mut Cursor) -> Option<DayOfMonth> {
     if cursor.skip_phrase(&MONTH_END) {
         return Some(DayOfMonth::Last);
     }
-    if cursor.step_forward().word() == "of" && cursor.skip_phrase(&MONTH_START) {
-        return Some(DayOfMonth::Number(1));
+    if cursor.skip_phrase(&MONTH_START) {
+        return Some(DayOfMonth::Unspecified);
     }
     cursor.try_parse(parse_nth_weekday).or_else(|| {
         let number = parse_day_number(cursor)?;
@@ -144,52 +149,4 @@ fn skip_range_end(cursor: &mut Cursor) {
         cursor.skip_word(&["the"]);
         parse_day_number(cursor)
     });
-}
-
-fn parse_month(cursor: &mut Cursor) -> Option<Month> {
-    if cursor.skip_phrase(&THIS_MONTH) {
-        return Some(Month::Offset(0));
-    }
-    if cursor.skip_phrase(&NEXT_MONTH) {
-        return Some(Month::Offset(1));
-    }
-    if cursor.skip_phrase(&ANY_MONTH) {
-        return Some(Month::Any);
-    }
-    let number = get_month_number(cursor.take_word())?;
-    Some(Month::Named {
-        number,
-        year: cursor.try_parse(parse_year),
-    })
-}
-
-fn parse_year(cursor: &mut Cursor) -> Option<Year> {
-    cursor.skip_word(&[",", "of", "-"]);
-    if cursor.skip_phrase(&NEXT_YEAR) {
-        return Some(Year::Next);
-    }
-    let year = if cursor.skip_word(&["twenty"]) {
-        2000 + parse_cardinal(cursor).filter(|years| (20..100).contains(years))?
-    } else {
-        parse_digits(cursor.take_word())?
-    };
-    (2000..2100).contains(&year).then_some(Year::Number(year))
-}
-
-fn get_month_number(word: &str) -> Option<i32> {
-    Some(match word {
-        "january" | "jan" => 1,
-        "february" | "feb" => 2,
-        "march" | "mar" => 3,
-        "april" | "apr" => 4,
-        "may" => 5,
-        "june" | "jun" => 6,
-        "july" | "jul" => 7,
-        "august" | "aug" => 8,
-        "september" | "sep" | "sept" => 9,
-        "october" | "oct" => 10,
-        "november" | "nov" => 11,
-        "december" | "dec" => 12,
-        _ => return None,
-    })
 }

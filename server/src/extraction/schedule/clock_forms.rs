@@ -32,23 +32,24 @@ pub struct ClockForm {
 }
 
 pub fn parse_clock_form(cursor: &mut Cursor) -> Option<ClockForm> {
-    let named_clocks = [
+    parse_named_time(cursor)
+        .or_else(|| cursor.try_parse(parse_minutes_then_hour))
+        .or_else(|| cursor.try_parse(parse_hour_then_minutes))
+}
+
+fn parse_named_time(cursor: &mut Cursor) -> Option<ClockForm> {
+    let named_times = [
         (&NOON_PHRASES, Clock::Exact(NOON)),
         (&MIDNIGHT_PHRASES, Clock::Exact(MINUTES_PER_DAY)),
         (&CURRENT_TIME, Clock::Current),
     ];
-    if let Some((_, clock)) = named_clocks
+    let (_, clock) = named_times
         .into_iter()
-        .find(|(phrases, _)| cursor.skip_phrase(phrases))
-    {
-        return Some(ClockForm {
-            clock,
-            evidence: Evidence::Conclusive,
-        });
-    }
-    cursor
-        .try_parse(parse_minutes_then_hour)
-        .or_else(|| cursor.try_parse(parse_hour_then_minutes))
+        .find(|(phrases, _)| cursor.skip_phrase(phrases))?;
+    Some(ClockForm {
+        clock,
+        evidence: Evidence::Conclusive,
+    })
 }
 
 /// Parses "quarter to three", "twenty past nine" and the British "half six".
@@ -71,18 +72,7 @@ fn parse_minutes_then_hour(cursor: &mut Cursor) -> Option<ClockForm> {
     {
         return None;
     }
-    let hour = match cursor.try_parse(parse_hour_then_minutes) {
-        Some(form) => form,
-        None if cursor.skip_word(&["noon"]) => ClockForm {
-            clock: Clock::Exact(NOON),
-            evidence: Evidence::Conclusive,
-        },
-        None if cursor.skip_word(&["midnight"]) => ClockForm {
-            clock: Clock::Exact(MINUTES_PER_DAY),
-            evidence: Evidence::Conclusive,
-        },
-        None => return None,
-    };
+    let hour = parse_named_time(cursor).or_else(|| parse_hour_then_minutes(cursor))?;
     let offset = if is_before { -minutes } else { minutes };
     let (hour_minutes, clock) = match hour.clock {
         Clock::Exact(value) => (
@@ -92,6 +82,7 @@ fn parse_minutes_then_hour(cursor: &mut Cursor) -> Option<ClockForm> {
         Clock::TwelveHour(value) => (value, Clock::TwelveHour((value + offset).rem_euclid(NOON))),
         Clock::Current => return None,
     };
+    // In digits, "10 to 12" is more likely two hours than 11:50.
     let hours_apart = (hour_minutes / 60 - minutes).rem_euclid(12);
     let is_range = is_before
         && starts_with_digit(first_word)

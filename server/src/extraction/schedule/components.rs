@@ -10,9 +10,10 @@ use super::{Context, DayPart, RANGE_WORDS, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
 
 phrase_set!(
-    pub SCHEDULE_PREPOSITIONS = "sometime|early|later|starting|beginning? on|at|by|for|before|from|around,
-    at|for|by|from around|about, for at|on|in, on|by for, sometime|later? in|within|after|over, no later than,
-    starting|sometime|early|later|until|between|to|about|of"
+    pub SCHEDULE_PREPOSITIONS = "sometime|early|later|starting|beginning?
+        on|at|by|for|before|from|around, at|for|by|from around|about, for at|on|in, on|by for,
+    sometime|later? in|within|after|over, no later than, starting|sometime|early|later|until,
+    between|to|about|of"
 );
 phrase_set!(FOR_THE = "for the?");
 

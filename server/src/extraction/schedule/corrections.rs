@@ -11,11 +11,12 @@ use crate::extraction::vocabulary::is_at_phrase_end;
 const MAX_MARKER_COUNT: usize = 10;
 
 phrase_set!(
-    MARKERS = "no|nope|sorry|actually|wait|oops|correction, or? rather, i mean|meant, scratch|scrap that,
-    hang|hold on, let's|better? make that|it, change|move that|it to, let's say|do, on second thought|thoughts,
-    my mistake|bad, that should be, no|sorry|actually|wait ,? it's|that's, or maybe"
+    MARKERS = "no|nope|sorry|actually|wait|oops|correction, or? rather, i mean|meant,
+    scratch|scrap that, hang|hold on, let's|better? make that|it, change|move that|it to,
+    let's say|do, on second thought|thoughts, my mistake|bad, that should be, no|sorry|actually,
+    wait, ? it's|that's, or maybe"
 );
-phrase_set!(HESITATIONS = "um|uh|er|erm|oh|hmm|well|ah");
+phrase_set!(FILLERS = "um|uh|er|erm|oh|hmm|well|ah|it's|that's");
 
 /// Skips the punctuation and markers between a value and its replacement. `skip_rejected_value`
 /// skips the "not Tuesday" of "no, not Tuesday, Wednesday".
@@ -34,8 +35,7 @@ pub fn skip_correction_markers(
             && cursor.skip_phrase(&MARKERS)
         {
             has_marker = true;
-        } else if !cursor.skip_phrase(&HESITATIONS)
-            && cursor.try_parse(&skip_rejected_value).is_none()
+        } else if !cursor.skip_phrase(&FILLERS) && cursor.try_parse(&skip_rejected_value).is_none()
         {
             break;
         }

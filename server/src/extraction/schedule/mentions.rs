@@ -1,24 +1,16 @@
-//! Joins adjacent date and time words into one mention, and judges it by the words around it.
+//! Joins adjacent date and time words into one mention.
 
 use std::ops::Range;
 
 use super::alternatives::{parse_alternatives, skip_repetition_marker};
-use super::components::{SCHEDULE_PREPOSITIONS, parse_component};
+use super::certainty::{Certainty, judge_certainty};
+use super::components::parse_component;
 use super::recurrence::is_recurrence_word;
 use super::{Day, Schedule};
-use crate::extraction::text::{Cursor, phrase_set};
-use crate::extraction::vocabulary::{
-    ACTION_VERBS, DETERMINERS, INTRANSITIVE_VERBS, PREPOSITIONS, is_at_name, is_at_phrase_end,
-    is_verb,
-};
+use crate::extraction::text::Cursor;
 
 /// Bounds the work for a note that repeats one date.
 const MAX_COMPONENT_COUNT: usize = 8;
-
-phrase_set!(
-    /// Words after which a date is in the past or part of another phrase.
-    BLOCKING_WORDS = "last|past|since|not|except|of|about|from|after|than|$|£|€|#"
-);
 
 /// What the words before a mention say about it.
 #[derive(Clone, Copy, Default)]
@@ -31,19 +23,6 @@ pub struct Context {
     pub is_clause_start: bool,
     /// It replaces or adds to a time, so a bare number is an hour.
     pub follows_time: bool,
-}
-
-/// How surely a mention gives the time of the task, as opposed to something that the task is about.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
-pub enum Certainty {
-    /// "prepare Monday's agenda"
-    Attributive,
-    /// "book a table for Friday"
-    Incidental,
-    /// "book a table on Friday"
-    Stated,
-    /// "remind me on Friday"
-    Requested,
 }
 
 #[derive(Debug)]
@@ -127,58 +106,4 @@ fn merge_adjacent(earlier: Schedule, later: Schedule) -> Option<Schedule> {
     } else {
         later
     })
-}
-
-fn judge_certainty(
-    start: Cursor,
-    end: Cursor,
-    schedule: &Schedule,
-    context: Context,
-) -> Option<Certainty> {
-    if context.follows_request {
-        return Some(Certainty::Requested);
-    }
-    let has_preposition = start.is_at(&SCHEDULE_PREPOSITIONS);
-    let previous_word = if has_preposition {
-        start.word()
-    } else {
-        start.previous_word()
-    };
-    let is_object = !context.is_clause_start
-        && (previous_word == "for"
-            || !has_preposition
-                && (is_verb(previous_word)
-                    || DETERMINERS.contains(previous_word)
-                    || PREPOSITIONS.contains(previous_word)));
-    if is_object && is_part_of_name(start, end) {
-        return None;
-    }
-    if !has_preposition && BLOCKING_WORDS.contains(previous_word) && !context.is_clause_start {
-        return None;
-    }
-    let is_possessive =
-        end.previous_word().ends_with("'s") && !end.is_at_break() && !context.is_clause_start;
-    let follows_verb = ACTION_VERBS.contains(previous_word)
-        && !INTRANSITIVE_VERBS.contains(previous_word)
-        && !context.is_clause_start
-        && !matches!(schedule.day, Some(Day::FromToday { .. }));
-    let modifies_noun = !has_preposition
-        && (follows_verb || DETERMINERS.contains(previous_word))
-        && !is_at_phrase_end(end);
-    Some(
-        match (is_possessive || modifies_noun, schedule.has_exact_time()) {
-            (true, false) => Certainty::Attributive,
-            (true, true) => Certainty::Incidental,
-            _ if matches!(previous_word, "for" | "to" | "until") && !context.is_clause_start => {
-                Certainty::Incidental
-            }
-            _ => Certainty::Stated,
-        },
-    )
-}
-
-/// True for the date words of "Sunday Telegraph" and "The Day After Tomorrow".
-fn is_part_of_name(start: Cursor, end: Cursor) -> bool {
-    let is_title = start.is_capitalized() && matches!(start.word(), "the" | "high" | "midnight");
-    is_title || end.step_back().is_some_and(Cursor::is_capitalized) && is_at_name(end)
 }

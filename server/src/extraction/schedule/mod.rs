@@ -3,6 +3,7 @@
 
 mod alternatives;
 mod calendar_dates;
+mod certainty;
 mod clock_forms;
 mod components;
 pub mod corrections;
@@ -12,6 +13,7 @@ mod day_resolution;
 mod durations;
 pub mod lead_times;
 mod mentions;
+mod months;
 mod named_dates;
 mod numeric_dates;
 mod recurrence;
@@ -19,9 +21,10 @@ pub mod resolution;
 pub mod selection;
 mod times;
 
+pub use certainty::Certainty;
 use day::{Day, DayOfMonth, Month, WeekdaySet, Year};
 pub use durations::Duration;
-pub use mentions::{Certainty, Context, Mention, parse_mention};
+pub use mentions::{Context, Mention, parse_mention};
 
 /// A date and time as spoken, before it is resolved against the capture time.
 #[derive(Debug, Clone, Copy, Default, PartialEq)]

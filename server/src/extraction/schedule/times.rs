@@ -10,10 +10,12 @@ use crate::extraction::vocabulary::{EVENT_NOUNS, is_at_phrase_end};
 const MAX_STREET_NAME_LENGTH: usize = 3;
 
 phrase_set!(
-    STREET_WORDS = "street|st|road|rd|avenue|ave|lane|ln|drive|boulevard|blvd|way|court|place|terrace|square|crescent|main"
+    STREET_WORDS = "street|st|road|rd|avenue|ave|lane|ln|drive|boulevard|blvd|way|court|place,
+    terrace|square|crescent|main"
 );
 phrase_set!(
-    UNITS = "of|each|per|degrees|percent|dollars|pounds|euros|bucks|cents|miles|km|mph|minutes|hours|weeks|months|years|different|more"
+    UNITS = "of|each|per|degrees|percent|dollars|pounds|euros|bucks|cents|miles|km|mph|minutes,
+    hours|weeks|months|years|different|more"
 );
 phrase_set!(
     TIMED_NOUNS =
@@ -22,73 +24,74 @@ phrase_set!(
 phrase_set!(APPROXIMATIONS = "about|around|approximately|approx|roughly|exactly|like|say|maybe");
 phrase_set!(TIME_SUFFIXES = "sharp|ish|exactly, or so, on the dot, at the latest");
 phrase_set!(
-    DAY_PART_OPENERS = "first thing? in the early|late?, early|late|later|sometime? in|during the early|late?, at|by|before, in"
+    DAY_PART_OPENERS = "first thing? in the early|late?,
+    early|late|later|sometime? in|during the early|late?, at|by|before, in"
 );
 phrase_set!(FIRST_THING = "first thing");
 phrase_set!(
     /// Words after which digits with a colon are a reference or a ratio.
-    REFERENCE_WORDS = "chapter|verse|psalm|psalms|genesis|exodus|proverbs|romans|corinthians|isaiah|ratio|scale|score|aspect|version"
+    REFERENCE_WORDS = "chapter|verse|psalm|psalms|genesis|exodus|proverbs|romans|corinthians,
+    isaiah|ratio|scale|score|aspect|version"
 );
 
 /// Parses a time or a time range, whose form has at least the `required` evidence.
 /// `is_announced` says that a request or a date precedes it, so any word may follow "at 5".
 pub fn parse_time(cursor: &mut Cursor, required: Evidence, is_announced: bool) -> Option<Clock> {
     let previous_word = cursor.previous_word();
-    let is_after_at = matches!(previous_word, "at" | "um" | "uh");
     if required <= Evidence::HourAndMinute {
         cursor.skip_phrase(&APPROXIMATIONS);
     }
-    let is_range_announced = matches!(previous_word, "from" | "between");
-    let form = if is_range_announced {
-        cursor.try_parse(parse_hour_then_minutes)
-    } else {
-        None
-    };
-    let mut form = form.or_else(|| parse_clock_form(cursor))?;
-    if let Some(end) =
-        cursor.try_parse(|cursor| parse_range_end(cursor, previous_word == "between"))
-    {
-        form.clock = infer_range_start(form.clock, end.clock);
-        form.evidence = form.evidence.max(end.evidence);
-        if is_range_announced {
-            form.evidence = form.evidence.max(Evidence::HourAndMinute);
-        }
-    }
-    let is_qualified = cursor.skip_phrase(&TIME_SUFFIXES)
-        || cursor
-            .peek(|cursor| parse_day_part(cursor, false))
-            .is_some();
+    let form = parse_form_or_range(cursor, previous_word)?;
+    let has_suffix = cursor.skip_phrase(&TIME_SUFFIXES);
+    let end = *cursor;
+    let has_day_part = end.peek(|end| parse_day_part(end, false)).is_some();
     let is_time = match form.evidence {
         Evidence::Conclusive => true,
-        Evidence::Colon => {
-            required < Evidence::Colon
-                || is_round(form.clock) && !REFERENCE_WORDS.contains(previous_word)
-        }
-        Evidence::HourAndMinute
-            if matches!(previous_word, "the" | "my" | "a") && cursor.is_at(&TIMED_NOUNS) =>
-        {
-            true
-        }
-        _ if is_qualified => required < Evidence::Colon || cursor.word() == "in",
-        Evidence::HourAndMinute
-            if is_before_day(*cursor)
-                && is_round(form.clock)
-                && !matches!(previous_word, "$" | "£" | "€") =>
-        {
-            true
-        }
+        Evidence::Colon if required < Evidence::Colon => true,
+        Evidence::Colon => is_round(form.clock) && !REFERENCE_WORDS.contains(previous_word),
+        // "6 sharp", "6 in the morning"
+        _ if has_suffix || has_day_part => required < Evidence::Colon || end.word() == "in",
+        Evidence::HourAndMinute if is_dated_or_named(previous_word, form.clock, end) => true,
+        evidence if evidence < required => false,
+        _ if is_at_phrase_end(end) || is_before_day(end) => true,
+        // An unknown word follows, as in "tomorrow at 5 choir".
         evidence => {
-            evidence >= required
-                && (is_at_phrase_end(*cursor)
-                    || is_before_day(*cursor)
-                    || is_after_at
-                        && !is_before_unit(*cursor)
-                        && (is_announced
-                            || evidence > Evidence::Number
-                            || cursor.is_at(&EVENT_NOUNS)))
+            let is_likely = is_announced || evidence > Evidence::Number || end.is_at(&EVENT_NOUNS);
+            is_likely && matches!(previous_word, "at" | "um" | "uh") && !is_before_unit(end)
         }
     };
     is_time.then_some(form.clock)
+}
+
+/// Parses a time, or the start of a range with the evidence of the whole range.
+fn parse_form_or_range(cursor: &mut Cursor, previous_word: &str) -> Option<ClockForm> {
+    // "from 10 to 8" is a range, and "at 10 to 8" is 7:50.
+    let is_range_announced = matches!(previous_word, "from" | "between");
+    let start = cursor
+        .try_parse(|cursor| parse_hour_then_minutes(cursor).filter(|_| is_range_announced))
+        .or_else(|| parse_clock_form(cursor))?;
+    let Some(end) = cursor.try_parse(|cursor| parse_range_end(cursor, previous_word == "between"))
+    else {
+        return Some(start);
+    };
+    let range_evidence = if is_range_announced {
+        Evidence::HourAndMinute
+    } else {
+        Evidence::Number
+    };
+    Some(ClockForm {
+        clock: infer_range_start(start.clock, end.clock),
+        evidence: start.evidence.max(end.evidence).max(range_evidence),
+    })
+}
+
+/// True for "the 7.40 ferry" and "7.30 tomorrow", and false for "$7.30 tomorrow".
+fn is_dated_or_named(previous_word: &str, clock: Clock, end: Cursor) -> bool {
+    match previous_word {
+        "$" | "£" | "€" => false,
+        "the" | "my" | "a" if end.is_at(&TIMED_NOUNS) => true,
+        _ => is_round(clock) && is_before_day(end),
+    }
 }
 
 fn is_before_unit(cursor: Cursor) -> bool {

@@ -73,6 +73,7 @@ fn a_day_of_month_skips_months_that_lack_it() {
 fn a_date_with_no_year_is_its_next_occurrence() {
     assert_due(&[
         ("rake leaves March 3rd", "2027-03-03"),
+        ("rake leaves at 7 March 5th", "2027-03-05 07:00"),
         ("rake leaves on 2 January", "2028-01-02"),
         ("rake leaves on Feb 29", "2028-02-29"),
     ]);

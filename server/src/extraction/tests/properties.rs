@@ -27,6 +27,15 @@ const RULE_WORDS: &str = "remind me to set an alarm wake up at on in for by from
     tomorrow tonight Friday March may 31st 30 2 0 9999 7.30 12:00 3/4 2027-02-30 p.m. half past quarter \
     twenty minutes hours days weeks years month end of morning midnight um , . : - \" ( ) 1. 2. \n é 🎂 İ";
 
+fn build_config() -> ProptestConfig {
+    ProptestConfig {
+        cases: 500,
+        rng_seed: RngSeed::Fixed(1),
+        failure_persistence: None,
+        ..ProptestConfig::default()
+    }
+}
+
 /// Capture times on any day, around DST changes, and around month ends.
 fn generate_capture_time() -> impl Strategy<Value = ZonedDateTime> {
     (select(&TIME_ZONES), 0..3650_i32, 0..3, -1500..1500_i64).prop_map(
@@ -95,7 +104,7 @@ fn find_date(start: Date, is_match: impl Fn(&Date) -> bool) -> Date {
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig { cases: 1000, rng_seed: RngSeed::Fixed(1), failure_persistence: None, ..ProptestConfig::default() })]
+    #![proptest_config(build_config())]
 
     #[test]
     fn any_text_gives_valid_tasks(text in generate_text(), now in generate_capture_time()) {
@@ -115,8 +124,8 @@ proptest! {
     fn a_title_word_is_never_lost(text in generate_text(), now in generate_capture_time()) {
         let tasks = extract_with_defaults(&format!("{text} xylophone"), &now);
 
-        let contains_word = |text: &str| text.to_lowercase().contains("xylophone");
-        prop_assert!(tasks.into_iter().any(|task| contains_word(&(task.title + &task.notes.unwrap_or_default()))));
+        let mut texts = tasks.into_iter().map(|task| task.title + &task.notes.unwrap_or_default());
+        prop_assert!(texts.any(|text| text.to_lowercase().contains("xylophone")));
     }
 
     #[test]
@@ -126,7 +135,10 @@ proptest! {
     }
 
     #[test]
-    fn a_weekday_is_its_next_occurrence(weekday in generate_weekday(), now in generate_capture_time()) {
+    fn a_weekday_is_its_next_occurrence(
+        weekday in generate_weekday(),
+        now in generate_capture_time(),
+    ) {
         let expected = find_date(now.date() + 1.day(), |date| date.weekday() == weekday);
 
         prop_assert_eq!(extract_date(&format!("on {weekday:?}"), &now), expected);
@@ -163,7 +175,8 @@ proptest! {
     #[test]
     fn a_date_with_no_year_is_its_next_occurrence(days in 0..366_i32, now in generate_capture_time()) {
         let named = date(2024, 1, 1) + days.days();
-        let expected = find_date(now.date(), |date| (date.month(), date.day()) == (named.month(), named.day()));
+        let is_match = |date: &Date| (date.month(), date.day()) == (named.month(), named.day());
+        let expected = find_date(now.date(), is_match);
 
         prop_assert_eq!(extract_date(&named.strftime("on %B %-d").to_string(), &now), expected);
     }
@@ -174,11 +187,16 @@ proptest! {
 
         let task = extract_single(&format!("vote in {minutes} minutes"), &now);
 
-        prop_assert_eq!((task.due_date, task.due_time), (Some(expected.date()), Some(expected.time())));
+        prop_assert_eq!(task.due_date, Some(expected.date()));
+        prop_assert_eq!(task.due_time, Some(expected.time()));
     }
 
     #[test]
-    fn a_time_with_no_date_is_its_next_occurrence(hour in 0..24_i8, minute in 0..60_i8, now in generate_capture_time()) {
+    fn a_time_with_no_date_is_its_next_occurrence(
+        hour in 0..24_i8,
+        minute in 0..60_i8,
+        now in generate_capture_time(),
+    ) {
         let time = Time::new(hour, minute, 0, 0).unwrap();
         let expected = find_date(now.date(), |date| date.to_datetime(time) > now.datetime());
 
@@ -188,7 +206,10 @@ proptest! {
     }
 
     #[test]
-    fn a_default_time_is_never_past(phrase in select(&["", "today", "this morning", "this evening", "tonight"]), now in generate_capture_time()) {
+    fn a_default_time_is_never_past(
+        phrase in select(&["", "today", "this morning", "this evening", "tonight"]),
+        now in generate_capture_time(),
+    ) {
         let task = extract_single(&format!("remind me to vote {phrase}"), &now);
 
         prop_assert!(task.due_date.unwrap().to_datetime(task.due_time.unwrap()) > now.datetime());

@@ -5,16 +5,16 @@ use crate::extraction::vocabulary::is_common_english_word;
 
 phrase_set!(
     /// Frequent words of notes in other languages that are written in the Latin alphabet.
-    FOREIGN_WORDS = "el|la|los|las|del|al|y|que|para|por|con|una|mañana|hoy|comprar|llamar|recuérdame,
-    le|les|des|du|de|et|à|au|pour|avec|une|demain|aujourd'hui|acheter|appeler|rappelle-moi|chez,
-    der|die|das|den|dem|und|ich|mich|mit|zum|zur|für|nicht|uhr|morgen|heute|kaufen|anrufen|muss,
-    il|di|alle|della|che|domani|oggi|comprare|chiamare|ricordami|devo,
-    os|às|ao|da|com|uma|não|amanhã|hoje|ligar|lembre-me,
-    het|een|en|om|naar|ik|niet|uur|vandaag|kopen|bellen, och|og|att|på|imorgon|jag|jeg,
-    lunes|martes|miércoles|jueves|viernes|sábado|domingo, lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche,
-    montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag|termin, maandag|dinsdag|woensdag|donderdag|vrijdag,
-    lunedì|martedì|mercoledì|giovedì|venerdì|sabato|domenica, segunda|terça|quarta|quinta|sexta,
-    się|nie|jutro|kupić|ve|yarın|için|saat|besok|yang|untuk|hai|ko|kal|karna|baje"
+    FOREIGN_WORDS = "el|la|los|las|del|al|y|que|para|por|con|una|mañana|hoy|comprar|llamar,
+    recuérdame|le|les|des|du|de|et|à|au|pour|avec|une|demain|aujourd'hui|acheter|appeler,
+    rappelle-moi|chez|der|die|das|den|dem|und|ich|mich|mit|zum|zur|für|nicht|uhr|morgen|heute,
+    kaufen|anrufen|muss|il|di|alle|della|che|domani|oggi|comprare|chiamare|ricordami|devo|os|às,
+    ao|da|com|uma|não|amanhã|hoje|ligar|lembre-me|het|een|en|om|naar|ik|niet|uur|vandaag|kopen,
+    bellen|och|og|att|på|imorgon|jag|jeg|lunes|martes|miércoles|jueves|viernes|sábado|domingo,
+    lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|montag|dienstag|mittwoch|donnerstag,
+    freitag|samstag|sonntag|termin|maandag|dinsdag|woensdag|donderdag|vrijdag|lunedì|martedì,
+    mercoledì|giovedì|venerdì|sabato|domenica|segunda|terça|quarta|quinta|sexta|się|nie|jutro,
+    kupić|ve|yarın|için|saat|besok|yang|untuk|hai|ko|kal|karna|baje"
 );
 
 /// The Latin blocks of Unicode end here.

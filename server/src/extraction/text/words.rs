@@ -10,12 +10,14 @@ const MAX_WORD_LENGTH: usize = 64;
 
 phrase_set!(
     /// Words that are separate tokens even when typed directly after digits, as in "5pm".
-    NUMBER_SUFFIXES = "am|pm|a|p|o'clock|ish|noon|h|hr|hrs|hour|hours|m|min|mins|minute|minutes|days|weeks"
+    NUMBER_SUFFIXES = "am|pm|a|p|o'clock|ish|noon|h|hr|hrs|hour|hours|m|min|mins|minute|minutes,
+    days|weeks"
 );
 phrase_set!(MONTH_ABBREVIATIONS = "jan|feb|mar|apr|may|jun|jul|aug|sep|sept|oct|nov|dec");
 phrase_set!(
     HYPHENATED_PHRASES = "to-do|to-dos|wake-up|set-up|high-priority|medium-priority|low-priority,
-    top-priority|half-past|quarter-past|quarter-to|half-hour|half-an-hour|mid-morning|mid-afternoon"
+    top-priority|half-past|quarter-past|quarter-to|half-hour|half-an-hour|mid-morning,
+    mid-afternoon"
 );
 
 /// Returns the byte length of the word at the start of `text`.

@@ -1,29 +1,49 @@
 //! Joins the tokens of a title, and repairs the gaps that removed tokens leave.
 
+use crate::extraction::chunks::Chunk;
 use crate::extraction::text::{Token, TokenKind, phrase_set};
 use crate::extraction::vocabulary::is_verb;
 
 phrase_set!(
-    ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if|after|before|during|this|next"
+    ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if,
+    after|before|during|this|next"
 );
 
 phrase_set!(
     /// Words that are left hanging when the date or request after them is removed.
-    DANGLING_WORDS = "is|are|it's|its|that's|which|that|for|at|to|of|and|so|with|from|be|will|about|it"
+    DANGLING_WORDS = "is|are|it's|its|that's|which|that|for|at|to|of|and|so|with|from|be|will,
+    about|it"
 );
 
 #[derive(Default)]
 pub struct TitleBuilder<'a> {
     /// Each token, and whether a space goes before it.
     tokens: Vec<(&'a Token<'a>, bool)>,
-    pub has_word: bool,
+    has_word: bool,
     /// Tokens were dropped since the last one that was kept.
-    pub has_gap: bool,
-    pub ends_in_separator: bool,
+    has_gap: bool,
+    ends_in_separator: bool,
 }
 
 impl<'a> TitleBuilder<'a> {
-    pub fn push_tokens(&mut self, tokens: &'a [Token<'a>]) {
+    pub fn has_word(&self) -> bool {
+        self.has_word
+    }
+
+    pub fn ends_in_separator(&self) -> bool {
+        self.ends_in_separator
+    }
+
+    /// Appends `kept_tokens`, the part of `chunk` that belongs in the title.
+    pub fn push_chunk(&mut self, chunk: &Chunk, kept_tokens: &'a [Token<'a>]) {
+        self.push_tokens(kept_tokens);
+        self.has_gap = kept_tokens.len() < chunk.get_tokens().len();
+        if !kept_tokens.is_empty() {
+            self.ends_in_separator = chunk.get_separator().is_some();
+        }
+    }
+
+    fn push_tokens(&mut self, tokens: &'a [Token<'a>]) {
         for token in tokens {
             let is_word = token.kind == TokenKind::Word;
             if matches!(&*token.word, ")" | "]")
@@ -61,16 +81,15 @@ impl<'a> TitleBuilder<'a> {
     }
 
     /// Removes the "is" of "the party is on Friday".
-    pub fn remove_dangling_words(&mut self, is_title_end: bool) {
+    pub fn remove_dangling_words(&mut self) {
         let is_dangling = |token: &Token| {
             token.kind == TokenKind::Pause
                 || DANGLING_WORDS.contains(&token.word) && token.word != "it"
         };
-        while is_title_end
-            && self
-                .tokens
-                .pop_if(|(token, _)| is_dangling(token))
-                .is_some()
+        while self
+            .tokens
+            .pop_if(|(token, _)| is_dangling(token))
+            .is_some()
         {}
     }
 

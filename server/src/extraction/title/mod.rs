@@ -5,81 +5,83 @@ mod builder;
 use super::chunks::{Chunk, ChunkKind};
 use super::fillers::LeadIn;
 use super::requests::RequestForm;
+use super::text::Token;
 use super::vocabulary::{DETERMINERS, is_at_phrase_end};
 use builder::TitleBuilder;
 
 /// `field_indices` are the ascending indices of the date and time chunks that became fields.
 pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
-    let is_content = |(index, chunk): &(usize, &Chunk)| match &chunk.kind {
-        ChunkKind::Word => true,
-        ChunkKind::Schedule(mention) => {
-            !mention.kept_tokens.is_empty() || field_indices.binary_search(index).is_err()
-        }
-        ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
-            field_indices.binary_search(index).is_err()
-        }
-        _ => chunk.is_emoji(),
-    };
-    let last_content = chunks
-        .iter()
-        .enumerate()
-        .rfind(is_content)
-        .map_or(0, |(index, _)| index);
+    let is_field = |index: usize| field_indices.binary_search(&index).is_ok();
+    let last_content = (0..chunks.len())
+        .rfind(|index| is_content(&chunks[*index], is_field(*index)))
+        .unwrap_or(0);
 
     let mut title = TitleBuilder::default();
     for (index, chunk) in chunks.iter().enumerate() {
-        let is_inside = title.has_word && index < last_content;
-        let tokens = chunk.get_tokens();
-        let is_kept = match &chunk.kind {
-            ChunkKind::Schedule(mention) if field_indices.binary_search(&index).is_ok() => {
-                title.remove_dangling_words(index >= last_content);
-                title.push_tokens(&tokens[mention.kept_tokens.clone()]);
-                false
+        let kept_tokens = match chunk.get_mention() {
+            Some(mention) if is_field(index) => {
+                if index >= last_content {
+                    title.remove_dangling_words();
+                }
+                &chunk.get_tokens()[mention.kept_tokens.clone()]
             }
-            ChunkKind::Word | ChunkKind::Schedule(_) | ChunkKind::Symbol => true,
-            ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => {
-                field_indices.binary_search(&index).is_err()
-            }
-            ChunkKind::Separator(_) => is_inside && !title.is_separator_redundant(tokens),
-            ChunkKind::Connective => {
-                let follows_command = || matches!(chunks[index - 1].kind, ChunkKind::Request(request) if request.form == RequestForm::Command);
-                is_inside
-                    && !title.ends_in_separator
-                    && (title.starts_with_adverbial() || !follows_command())
-            }
-            ChunkKind::LeadIn(LeadIn::Need)
-                if !title.has_word && index < last_content && chunks[index + 1].is_word() =>
-            {
-                title.push_tokens(&tokens[tokens.len() - 1..]);
-                continue;
-            }
-            ChunkKind::LeadIn(_)
-                if title.starts_with_adverbial()
-                    && chunk.end.previous_word() == "to"
-                    && is_inside =>
-            {
-                title.push_tokens(&tokens[tokens.len() - 1..]);
-                continue;
-            }
-            ChunkKind::LeadIn(_) => {
-                is_inside && !matches!(chunks[index + 1].kind, ChunkKind::Request(_))
-            }
-            // The adjective of "sign the important papers" is part of the task.
-            ChunkKind::Priority(_) => {
-                DETERMINERS.contains(chunk.start.previous_word())
-                    && title.has_word
-                    && !is_at_phrase_end(chunk.end)
-            }
-            ChunkKind::Filler | ChunkKind::Request(_) => false,
+            _ if is_field(index) => &[],
+            _ => select_kept_tokens(chunks, index, index < last_content, &title),
         };
-        if is_kept {
-            title.push_tokens(tokens);
-            title.ends_in_separator = chunk.get_separator().is_some();
-        } else {
-            title.has_gap = true;
-        }
+        title.push_chunk(chunk, kept_tokens);
     }
     title.finish()
+}
+
+fn is_content(chunk: &Chunk, is_field: bool) -> bool {
+    match &chunk.kind {
+        ChunkKind::Word => true,
+        ChunkKind::Schedule(mention) => !is_field || !mention.kept_tokens.is_empty(),
+        ChunkKind::Correction(_) | ChunkKind::LeadTime(_) => !is_field,
+        _ => chunk.is_emoji(),
+    }
+}
+
+/// Returns the tokens that the chunk at `index`, which is no field, adds to `title`.
+fn select_kept_tokens<'a>(
+    chunks: &[Chunk<'a>],
+    index: usize,
+    is_before_content: bool,
+    title: &TitleBuilder,
+) -> &'a [Token<'a>] {
+    let chunk = &chunks[index];
+    let tokens = chunk.get_tokens();
+    let last_token = &tokens[tokens.len() - 1..];
+    let is_inside = title.has_word() && is_before_content;
+    let is_kept = match &chunk.kind {
+        ChunkKind::Filler | ChunkKind::Request(_) => false,
+        ChunkKind::Separator(_) => is_inside && !title.is_separator_redundant(tokens),
+        ChunkKind::Connective if !is_inside || title.ends_in_separator() => false,
+        ChunkKind::Connective => title.starts_with_adverbial() || !is_command(&chunks[index - 1]),
+        // "I need milk" keeps its verb.
+        ChunkKind::LeadIn(LeadIn::Need)
+            if !title.has_word() && is_before_content && chunks[index + 1].is_word() =>
+        {
+            return last_token;
+        }
+        ChunkKind::LeadIn(_) if !is_inside => false,
+        ChunkKind::LeadIn(_) if title.starts_with_adverbial() && last_token[0].word == "to" => {
+            return last_token;
+        }
+        ChunkKind::LeadIn(_) => !matches!(chunks[index + 1].kind, ChunkKind::Request(_)),
+        // The adjective of "sign the important papers" is part of the task.
+        ChunkKind::Priority(_) => {
+            title.has_word()
+                && DETERMINERS.contains(chunk.start.previous_word())
+                && !is_at_phrase_end(chunk.end)
+        }
+        _ => true,
+    };
+    if is_kept { tokens } else { &[] }
+}
+
+fn is_command(chunk: &Chunk) -> bool {
+    matches!(chunk.kind, ChunkKind::Request(request) if request.form == RequestForm::Command)
 }
 
 /// Capitalizes the first letter, except in a name such as "iPhone" or in an address.

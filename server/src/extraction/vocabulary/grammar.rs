@@ -2,11 +2,15 @@
 
 use crate::extraction::text::phrase_set;
 
-phrase_set!(pub DETERMINERS = "the|a|an|my|our|your|his|her|their|some|these|those|this|that|all|both|another|any|each");
+phrase_set!(
+    pub DETERMINERS = "the|a|an|my|our|your|his|her|their|some|these|those|this|that|all|both,
+    another|any|each"
+);
 
 phrase_set!(
-    pub PREPOSITIONS = "to|for|at|on|in|by|of|with|from|about|into|onto|over|under|after|before|until,
-    through|around|near|during|without|between|via|re|regarding|as|per|than|towards|against|behind"
+    pub PREPOSITIONS = "to|for|at|on|in|by|of|with|from|about|into|onto|over|under|after|before,
+    until|through|around|near|during|without|between|via|re|regarding|as|per|than|towards|against,
+    behind"
 );
 
 phrase_set!(pub RETRACTIONS = "no wait|sorry|actually, scratch|scrap that");
@@ -14,68 +18,78 @@ phrase_set!(pub RETRACTIONS = "no wait|sorry|actually, scratch|scrap that");
 phrase_set!(pub PARTICLES = "up|out|off|back|down|away");
 
 phrase_set!(
-    pub SUBJECT_PRONOUNS = "i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|he|he's|he'll|she|she's,
-    she'll|they|they're|they've|they'll|it|it's|its|it'll|that's|there|there's"
+    pub SUBJECT_PRONOUNS = "i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|he|he's|he'll|she,
+    she's|she'll|they|they're|they've|they'll|it|it's|its|it'll|that's|there|there's"
 );
 
-phrase_set!(pub OBJECT_PRONOUNS = "me|us|him|her|them|it|everyone|everybody|everything|someone|something|myself");
+phrase_set!(
+    pub OBJECT_PRONOUNS = "me|us|him|her|them|it|everyone|everybody|everything|someone|something,
+    myself"
+);
 
 phrase_set!(
-    pub AUXILIARIES = "is|are|was|were|am|been|has|had|will|would|can|could|should|must|might|shall|does,
-    did|isn't|aren't|wasn't|hasn't|haven't|won't|can't|cannot|couldn't|don't|doesn't|didn't|not|never"
+    pub AUXILIARIES = "is|are|was|were|am|been|has|had|will|would|can|could|should|must|might,
+    shall|does|did|isn't|aren't|wasn't|hasn't|haven't|won't|can't|cannot|couldn't|don't|doesn't,
+    didn't|not|never"
 );
 
 phrase_set!(
     /// Words after which a clause belongs to the one before it.
-    pub SUBORDINATORS = "that|because|cause|cos|coz|cuz|since|if|whether|when|whenever|while|unless|once,
-    what|which|who|where|why|how|although|though|otherwise|or|before|after|until"
+    pub SUBORDINATORS = "that|because|cause|cos|coz|cuz|since|if|whether|when|whenever|while,
+    unless|once|what|which|who|where|why|how|although|though|otherwise|or|before|after|until"
 );
 
 phrase_set!(
     /// Conjunctions, hesitations and other words that can follow any complete phrase.
-    pub DISCOURSE_WORDS = "and|but|so|then|also|plus|please|um|uh|er|erm|hmm|oh|ok|okay|yeah|no|nope|sorry,
-    actually|wait|well|right|anyway|thanks|thank|instead|too|sharp|exactly|maybe|probably|just|really,
-    like|again|urgent|urgently|asap|important|high|medium|low|top|need|gotta|alarm|reminder|rather,
-    scratch|called|labeled|labelled|named|titled|if|alright|lastly|finally"
+    pub DISCOURSE_WORDS = "and|but|so|then|also|plus|please|um|uh|er|erm|hmm|oh|ok|okay|yeah|no,
+    nope|sorry|actually|wait|well|right|anyway|thanks|thank|instead|too|sharp|exactly|maybe,
+    probably|just|really|like|again|urgent|urgently|asap|important|high|medium|low|top|need|gotta,
+    alarm|reminder|rather|scratch|called|labeled|labelled|named|titled|if|alright|lastly|finally"
 );
 
 phrase_set!(
-    pub TIME_WORDS = "today|tomorrow|tonight|morning|afternoon|evening|night|noon|midnight|next|every|daily,
-    everyday|weekdays|weekends|monday|tuesday|wednesday|thursday|friday|saturday|sunday,
-    mon|tue|tues|wed|thu|thur|thurs|fri|sat|january|february|september|october|november|december"
+    pub TIME_WORDS = "today|tomorrow|tonight|morning|afternoon|evening|night|noon|midnight|next,
+    every|daily|everyday|weekdays|weekends|monday|tuesday|wednesday|thursday|friday|saturday,
+    sunday|mon|tue|tues|wed|thu|thur|thurs|fri|sat|january|february|september|october|november,
+    december"
 );
 
 phrase_set!(
     /// Common objects of "call" and "text" that take no determiner or capital.
-    pub PEOPLE = "mom|mum|mommy|mummy|mother|dad|daddy|father|grandma|grandpa|granny|gran|grandad|granddad,
-    nan|nana|aunt|auntie|uncle|dr|doctor|mr|mrs|ms|mom's|mum's|dad's|grandma's|gran's"
+    pub PEOPLE = "mom|mum|mommy|mummy|mother|dad|daddy|father|grandma|grandpa|granny|gran|grandad,
+    granddad|nan|nana|aunt|auntie|uncle|dr|doctor|mr|mrs|ms|mom's|mum's|dad's|grandma's|gran's"
 );
 
 phrase_set!(
     /// Nouns that are a task on their own when a date or time follows.
-    pub EVENT_NOUNS = "appointment|appt|meeting|dentist|doctor|doctors|doctor's|gp|vet|physio|optician|haircut,
-    interview|lunch|dinner|breakfast|brunch|drinks|party|birthday|wedding|anniversary|funeral|flight,
-    class|lesson|lecture|exam|gym|yoga|pilates|practice|training|rehearsal|concert|game|match|standup,
-    stand-up|deadline|due|checkup|check-up|therapy|massage|conference|presentation|pickup|delivery,
-    football|soccer|tennis|swimming|church|recital|viewing|inspection|session|webinar|workshop|mot"
+    pub EVENT_NOUNS = "appointment|appt|meeting|dentist|doctor|doctors|doctor's|gp|vet|physio,
+    optician|haircut|interview|lunch|dinner|breakfast|brunch|drinks|party|birthday|wedding,
+    anniversary|funeral|flight|class|lesson|lecture|exam|gym|yoga|pilates|practice|training,
+    rehearsal|concert|game|match|standup|stand-up|deadline|due|checkup|check-up|therapy|massage,
+    conference|presentation|pickup|delivery|football|soccer|tennis|swimming|church|recital,
+    viewing|inspection|session|webinar|workshop|mot"
 );
 
 phrase_set!(
     /// Names and compounds whose words only look like a date, a request, a priority or a new task.
-    pub FIXED_EXPRESSIONS = "black|good friday, cyber|easter monday, easter|palm sunday, ash wednesday,
-    ruby|shrove|super|fat tuesday, tgi friday|fridays|friday's, casual friday, wednesday addams,
-    saturday night live|fever, friday night lights, monday|thursday|sunday night football,
-    sunday school|roast|paper|papers|times|best, usa today, the today|tonight show, tomorrow never dies,
-    tomorrow's world, urgent care, thank you note|notes|card|cards|letter|letters|email|emails|gift,
+    pub FIXED_EXPRESSIONS = "black|good friday, cyber|easter monday, easter|palm sunday,
+    ash wednesday, ruby|shrove|super|fat tuesday, tgi friday|fridays|friday's, casual friday,
+    wednesday addams, saturday night live|fever, friday night lights,
+    monday|thursday|sunday night football, sunday school|roast|paper|papers|times|best, usa today,
+    the today|tonight show, tomorrow never dies, tomorrow's world, urgent care,
+    thank you note|notes|card|cards|letter|letters|email|emails|gift,
     say thanks|bye|goodbye|hello|hi|sorry|please, say thank you, priority mail|pass|boarding,
     pick and mix, wash and go|fold|dry, cut and color|colour, cut and blow dry, park and ride,
-    meet and greet, show and tell, stop and shop, cash and carry, hide and seek, click and collect,
-    rock and roll, research and development, lost and found, half and half, bed and breakfast,
-    night and day, morning after pill, midnight mass|snack, one to|on one, seven eleven, five guys, 7 eleven,
-    oil|tire|tyre change, car wash, dry clean, blood test|work, eye test, driving test, phone call,
-    conference|video|zoom|team|client|sales call, pull request, gift wrap, cling|plastic|bubble wrap,
-    body|face|mouth wash, nail|shoe polish, washing up liquid, ice pack, make up remover,
-    bake sale, book club|fair|shelf|shelves|store|report|bag|signing, pay check|stub|day|rise|raise|slip, order form|number,
-    email address, call center|centre, text book|message, check book, wash cloth|cloths|bag, swim lesson|lessons|class|meet|team|practice,
-    return ticket|flight|label, clean sheets|clothes|towels, update meeting, study group|guide, open house|day|evening, watch strap|battery"
+    meet and greet, show and tell, stop and shop, cash and carry, hide and seek,
+    click and collect, rock and roll, research and development, lost and found, half and half,
+    bed and breakfast, night and day, morning after pill, midnight mass|snack, one to|on one,
+    seven eleven, five guys, 7 eleven, oil|tire|tyre change, car wash, dry clean, blood test|work,
+    eye test, driving test, phone call, conference|video|zoom|team|client|sales call,
+    pull request, gift wrap, cling|plastic|bubble wrap, body|face|mouth wash, nail|shoe polish,
+    washing up liquid, ice pack, make up remover, bake sale,
+    book club|fair|shelf|shelves|store|report|bag|signing, pay check|stub|day|rise|raise|slip,
+    order form|number, email address, call center|centre, text book|message, check book,
+    wash cloth|cloths|bag, swim lesson|lessons|class|meet|team|practice,
+    return ticket|flight|label, clean sheets|clothes|towels, update meeting, study group|guide,
+    open house|day|evening, watch strap|battery"
 );
