@@ -28,7 +28,7 @@ async function dragBlock(page, title, hourCount) {
 }
 
 async function swipeBlock(page, title) {
-  await swipeItem(page, getTimelineItem(page, title), -150, 0);
+  await swipeItem(page, getTimelineItem(page, title), -140, 0);
 }
 
 const formatFeedTime = time => getTimestamp(time, 1).replace(/[-:]|\.000/g, '');

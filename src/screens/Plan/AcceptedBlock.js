@@ -1,5 +1,6 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -15,7 +16,15 @@ import { useBlockActions } from './useBlockActions';
 import { useBlockDrag } from './useBlockDrag';
 
 /** A solid block: a press calls onOpen, a long press drags it, and a swipe removes it. */
-export function AcceptedBlock({ planId, item, scale, day, scroll, isCurrent, onOpen }) {
+export const AcceptedBlock = memo(function AcceptedBlock({
+  planId,
+  item,
+  scale,
+  day,
+  scroll,
+  isCurrent,
+  onOpen,
+}) {
   const styles = useStyles();
   const startFocus = useStartFocus();
   const { moveWithUndo, removeWithUndo } = useBlockActions(planId);
@@ -45,7 +54,7 @@ export function AcceptedBlock({ planId, item, scale, day, scroll, isCurrent, onO
               item={shownItem}
               title={block.task.title}
               interval={{ start, end: start + item.end - item.start }}
-              onPress={() => onOpen(block)}
+              onPress={() => onOpen(planId, block)}
               scrollOffset={scroll.offset}
               style={hasFocusButton && styles.cardWithButton}
             />
@@ -64,7 +73,7 @@ export function AcceptedBlock({ planId, item, scale, day, scroll, isCurrent, onO
       </GestureDetector>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   front: { zIndex: 1 },

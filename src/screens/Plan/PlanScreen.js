@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -31,9 +31,11 @@ export function PlanScreen({ route }) {
     setDate(selectedDate);
   }
 
-  function openBlock(block) {
-    setBlockSheet({ openCount: blockSheet.openCount + 1, planId: dayPlan.plan.id, block });
-  }
+  const openBlock = useCallback(
+    (planId, block) =>
+      setBlockSheet(({ openCount }) => ({ openCount: openCount + 1, planId, block })),
+    [],
+  );
 
   const header = <PlanHeader date={date} today={today} onSelectDate={selectDate} />;
   if (!hasLoaded) {

@@ -28,16 +28,15 @@ export function Timeline({ dayPlan, onOpenBlock }) {
   const scroll = useTimelineScroll(height + 2 * TIMELINE_PADDING);
   const containsNow = ({ start, end }) => start <= now && now < end;
 
-  const isMeasured = scroll.viewportHeight > 0;
   const scrollToAnchor = useEffectEvent(() => {
     const y = getOffsetAt(scale, findScrollAnchor(dayPlan, now));
     scroll.ref.current.scrollTo({ y, animated: false });
   });
   useLayoutEffect(() => {
-    if (isMeasured) {
+    if (scroll.isMeasured) {
       scrollToAnchor();
     }
-  }, [isMeasured, day, window.start, plan?.id, calendar.isLoaded]);
+  }, [scroll.isMeasured, day, window.start, plan?.id, calendar.isLoaded]);
 
   function renderItem(item) {
     if (item.event) {
@@ -53,7 +52,7 @@ export function Timeline({ dayPlan, onOpenBlock }) {
         item={item}
         scale={scale}
         day={day}
-        scroll={scroll}
+        scroll={scroll.dragScroll}
         isCurrent={containsNow(item)}
         onOpen={onOpenBlock}
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   clamp,
   scrollTo,
@@ -26,7 +26,7 @@ export function computeEdgeSpeed(pointerY, dragDistance, viewportHeight) {
   return Math.sign(dragDistance) * depth * MAX_SPEED_PER_MS;
 }
 
-/** The timeline's scroll state. During a drag the user cannot scroll, and edgeSpeed does. */
+/** The timeline's scroll state. A dragged block locks it, and scrolls it through dragScroll. */
 export function useTimelineScroll(contentHeight) {
   const ref = useAnimatedRef();
   const offset = useScrollOffset(ref);
@@ -42,17 +42,26 @@ export function useTimelineScroll(contentHeight) {
     }
   }, false);
 
+  const dragScroll = useMemo(
+    () => ({
+      offset,
+      edgeSpeed,
+      viewportHeight,
+      setDragActive(isActive) {
+        edgeSpeed.set(0);
+        setIsLocked(isActive);
+        frameCallback.setActive(isActive);
+      },
+    }),
+    [offset, edgeSpeed, viewportHeight, frameCallback],
+  );
+
   return {
     ref,
     offset,
-    edgeSpeed,
-    viewportHeight,
+    isMeasured: viewportHeight > 0,
     isLocked,
+    dragScroll,
     handleLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
-    setDragActive(isActive) {
-      edgeSpeed.set(0);
-      setIsLocked(isActive);
-      frameCallback.setActive(isActive);
-    },
   };
 }
