@@ -37,3 +37,11 @@ export async function openSettings(page, rowName) {
     await page.getByRole('button', { name: rowName }).click();
   }
 }
+
+export const getTask = (page, title) => page.getByRole('checkbox', { name: title });
+
+export async function signOut(page) {
+  await openSettings(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(getButton(page, 'Forgot password')).toBeVisible();
+}
