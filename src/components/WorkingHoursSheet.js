@@ -49,13 +49,15 @@ export function WorkingHoursSheet({ isVisible, start, end, onChange, onClose }) 
       onHidden={resetSheet}
       footer={
         <View style={styles.footer}>
-          {!isValid && <Notice tone="warning" message="Pick an end time after the start time." />}
           {save.error && <Notice tone="danger" message={describeError(save.error)} />}
           <Button label="Done" disabled={!isValid} isLoading={save.isRunning} onPress={save.run} />
         </View>
       }
     >
-      <Text color="textMuted">Day plans fit your tasks between these times.</Text>
+      {/* The error replaces this line, since an added one would move the picker during a drag. */}
+      <Text aria-live="polite" color={isValid ? 'textMuted' : 'danger'}>
+        {isValid ? 'Day plans fit between these times.' : 'Pick an end time after the start time.'}
+      </Text>
       <View role="tablist" style={styles.tabs}>
         {Object.entries(BOUND_LABELS).map(([bound, label]) => (
           <BoundTab

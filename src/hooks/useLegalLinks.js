@@ -1,20 +1,18 @@
 import { useRuntime } from '../context/RuntimeContext';
-import { useShowToast } from '../context/ToastContext';
+import { useOpenUrl } from './useOpenUrl';
 
-/** Returns `{ label, open }` for each legal document that has a URL. A debug build may have none. */
+/**
+ * Returns `{ label, shortLabel, open }` for each legal document that has a URL.
+ * A debug build may have none.
+ */
 export function useLegalLinks() {
-  const { adapters, legalUrls } = useRuntime();
-  const showToast = useShowToast();
-
-  const openUrl = url =>
-    adapters.sharing
-      .openUrl(url)
-      .catch(() => showToast({ message: `Couldn't open a browser. The page is at ${url}` }));
+  const { legalUrls } = useRuntime();
+  const openUrl = useOpenUrl();
 
   return [
-    { label: 'Terms of use', url: legalUrls.terms },
-    { label: 'Privacy policy', url: legalUrls.privacy },
+    { label: 'Terms of use', shortLabel: 'Terms', url: legalUrls.terms },
+    { label: 'Privacy policy', shortLabel: 'Privacy', url: legalUrls.privacy },
   ]
     .filter(({ url }) => url)
-    .map(({ label, url }) => ({ label, open: () => openUrl(url) }));
+    .map(({ url, ...labels }) => ({ ...labels, open: () => openUrl(url) }));
 }

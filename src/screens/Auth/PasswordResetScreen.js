@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useShowToast } from '../../context/ToastContext';
@@ -22,7 +21,7 @@ export function PasswordResetScreen({ navigation, route }) {
   }
 
   return (
-    <Screen header={<StackHeader />} contentStyle={styles.content}>
+    <Screen header={<StackHeader />}>
       {isCodeSent ? (
         <ResetConfirmationForm
           email={email}
@@ -35,7 +34,3 @@ export function PasswordResetScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: 22 },
-});

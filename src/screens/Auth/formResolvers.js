@@ -22,7 +22,7 @@ const codeSchema = z
 function describeIssue({ path, code, minimum }) {
   switch (path[0]) {
     case 'email':
-      return 'Enter your e-mail address, like name@example.com.';
+      return 'Enter an address like name@example.com.';
     case 'code':
       return 'Enter the 6 digits from the e-mail.';
     default:

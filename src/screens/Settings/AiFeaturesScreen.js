@@ -17,7 +17,7 @@ const GRANTED_CONTENT = {
   message:
     'They turn your notes into tasks, plan your day and research a task. If you turn them off, notes that are still in progress stop and stay on this phone.',
   buttonLabel: 'Turn off AI features',
-  buttonVariant: 'neutral',
+  buttonVariant: 'tinted',
 };
 
 const REVOKED_CONTENT = {

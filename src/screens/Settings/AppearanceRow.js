@@ -1,6 +1,7 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ChoicePicker } from '../../components/ChoicePicker';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { appearanceChosen, selectAppearance } from '../../store/preferences';
 import { SettingsRow } from './SettingsRow';
 
@@ -11,13 +12,20 @@ export function AppearanceRow() {
   const appearance = useSelector(selectAppearance);
 
   return (
-    <ChoicePicker
-      label="Appearance"
-      labelsByValue={APPEARANCE_LABELS}
-      value={appearance}
-      onChange={value => dispatch(appearanceChosen(value))}
-    >
-      <SettingsRow icon={SunMoon} label="Appearance" value={APPEARANCE_LABELS[appearance]} />
-    </ChoicePicker>
+    <>
+      <SettingsRow icon={SunMoon} label="Appearance" hasChevron={false} />
+      <View style={styles.choices}>
+        <SegmentedControl
+          label="Appearance"
+          labelsByValue={APPEARANCE_LABELS}
+          value={appearance}
+          onChange={value => dispatch(appearanceChosen(value))}
+        />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { paddingLeft: 48, paddingRight: 14, paddingBottom: 14 },
+});

@@ -18,7 +18,7 @@ export function ExportRow() {
       <SettingsRow
         icon={Share}
         label="Export my data"
-        detail="Everything in your account, as one file"
+        detail="Your whole account, as one file"
         hasChevron={false}
         accessory={isRunning && <ActivityIndicator aria-hidden color={colors.accent} />}
         aria-busy={isRunning}
