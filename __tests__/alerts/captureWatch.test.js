@@ -126,6 +126,18 @@ describe('a finished capture', () => {
     ]);
   });
 
+  test('reports it once the first permission prompt is accepted', async () => {
+    const app = await createAppWithCapture({
+      permissions: { notifications: 'undetermined' },
+      isForeground: false,
+    });
+    await finishCapture(app, { dueTime: '09:30' });
+
+    await applyChange(() => app.lifecycle.setForeground(true));
+
+    expect(app.notifier.listNotifications()).toMatchObject([{ title: 'Missed: Stretch' }]);
+  });
+
   test('does not report it again after a relaunch', async () => {
     const app = await createAppWithCapture();
     await finishCapture(app, { dueTime: '09:30' });

@@ -153,7 +153,7 @@ describe('the window and the OS limit', () => {
     ]);
   });
 
-  test('a notification asks to open the app on the day before the limit cuts in', async () => {
+  test('a notification asks to open the app the day before the first unscheduled alert', async () => {
     const { notifier } = await createTestRuntime({ habits: buildFiveHabits() });
 
     expect(findAlert(notifier, 'top-up').localDateTime).toBe('2027-01-22T12:00');
@@ -178,7 +178,7 @@ describe('the window and the OS limit', () => {
     ]);
   });
 
-  test('the notification comes an hour ahead if the limit cuts in today', async () => {
+  test('the notification comes an hour ahead if the first unscheduled alert is today', async () => {
     const tasks = Array.from({ length: 63 }, () => buildAlarmTask());
     const { notifier } = await createTestRuntime({ tasks });
 

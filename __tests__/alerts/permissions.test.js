@@ -123,6 +123,16 @@ describe('a missing permission', () => {
     expect(app.select(selectAlertProblem)).toBeNull();
   });
 
+  test('that hides an Android alarm cancels it, so that it cannot return', async () => {
+    const app = await createTestRuntime({ tasks: [buildAlarmTask()], platform: 'android' });
+    app.permissions.setStatus('exactAlarms', 'denied');
+    jest.spyOn(app.notifier, 'listOsIds').mockResolvedValue([]);
+
+    await app.relaunch();
+
+    expect(app.notifier.listAlerts()).toMatchObject([{ kind: 'timeSensitive' }]);
+  });
+
   test('is no problem without an upcoming reminder', async () => {
     const app = await createTestRuntime({ permissions: { notifications: 'denied' } });
 

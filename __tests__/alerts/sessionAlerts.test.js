@@ -20,7 +20,7 @@ function signInOtherUser(app) {
   return applyChange(() => app.dispatch(signIn({ email: user.email, password })));
 }
 
-const listTraces = app => [
+const listRemainingAlerts = app => [
   ...app.notifier.listAlerts(),
   ...app.notifier.listNotifications(),
   ...app.select(selectScheduledAlerts),
@@ -31,7 +31,7 @@ test('signing out offline removes every alert and delivered notification', async
 
   await applyChange(() => app.dispatch(signOut()));
 
-  expect(listTraces(app)).toEqual([]);
+  expect(listRemainingAlerts(app)).toEqual([]);
 });
 
 test('the next user gets no alert or title from one who signed out offline', async () => {
@@ -40,7 +40,7 @@ test('the next user gets no alert or title from one who signed out offline', asy
 
   await signInOtherUser(app);
 
-  expect(listTraces(app)).toEqual([]);
+  expect(listRemainingAlerts(app)).toEqual([]);
 });
 
 test('the next user gets no alert or title from one whose session expired', async () => {
@@ -49,7 +49,7 @@ test('the next user gets no alert or title from one whose session expired', asyn
 
   await signInOtherUser(app);
 
-  expect(listTraces(app)).toEqual([]);
+  expect(listRemainingAlerts(app)).toEqual([]);
 });
 
 test('signing out while an alarm is being scheduled leaves nothing', async () => {
@@ -62,7 +62,7 @@ test('signing out while an alarm is being scheduled leaves nothing', async () =>
 
   await applyChange(() => app.dispatch(createTask(buildAlarmTask())));
 
-  expect(listTraces(app)).toEqual([]);
+  expect(listRemainingAlerts(app)).toEqual([]);
 });
 
 test('a launch finishes a sign-out that ended before the alerts were cancelled', async () => {
@@ -70,7 +70,7 @@ test('a launch finishes a sign-out that ended before the alerts were cancelled',
   app.runtime.stop();
   await app.dispatch(signOut());
 
-  expect(listTraces(await app.relaunch())).toEqual([]);
+  expect(listRemainingAlerts(await app.relaunch())).toEqual([]);
 });
 
 test('an expired session cancels no alert, even after a relaunch', async () => {

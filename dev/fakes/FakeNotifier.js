@@ -73,17 +73,17 @@ export class FakeNotifier {
 
   getRingingAlarm = () => this.#state.get().ringingAlarm;
 
-  /** Rings or delivers a pending alert, whatever the time is. */
+  /** Rings or delivers a pending alert, whatever the time is, if the permissions allow it. */
   fire = osId => {
     const alert = this.listAlerts().find(pendingAlert => pendingAlert.osId === osId);
     if (!alert) {
       throw new Error(`No pending alert has osId ${osId}`);
     }
     this.#state.removeWhere('pendingAlerts', pendingAlert => pendingAlert === alert);
-    if (alert.kind === 'alarm') {
-      this.#state.update({ ringingAlarm: alert });
-    } else {
+    if (alert.kind !== 'alarm') {
       this.#deliver(alert);
+    } else if (this.#state.get().platform === 'ios' || this.#canNotify()) {
+      this.#state.update({ ringingAlarm: alert });
     }
   };
 
@@ -108,8 +108,12 @@ export class FakeNotifier {
     this.#maxAlarmCount = maxAlarmCount;
   };
 
+  #canNotify = () => (this.#state.get().permissions.notifications ?? 'granted') === 'granted';
+
   #deliver = notification => {
-    this.#state.removeWhere('notifications', delivered => delivered.id === notification.id);
-    this.#state.append('notifications', notification);
+    if (this.#canNotify()) {
+      this.#state.removeWhere('notifications', delivered => delivered.id === notification.id);
+      this.#state.append('notifications', notification);
+    }
   };
 }

@@ -15,7 +15,7 @@ import {
   selectMissedCaptureNotifications,
   selectUncheckedCaptures,
 } from './missedReminders';
-import { refreshAlertPermission } from './permissions';
+import { refreshAlertPermission, selectAlertPermission } from './permissions';
 import { selectSessionStatus, selectUser } from './session';
 import { saveState } from './storage';
 
@@ -89,14 +89,16 @@ const retryRefusedAlarms =
 const reportMissedReminders =
   (state, staleAlerts, device) =>
   async (dispatch, getState, { adapters: { notifier } }) => {
-    const notifications = [
-      ...selectMissedCaptureNotifications(state, device),
-      ...listSkippedNotifications(staleAlerts, device),
-    ];
-    for (const notification of notifications) {
-      await notifier.showNotification(notification);
+    const status = selectAlertPermission(state).notifications;
+    if (status === 'granted') {
+      const notifications = [
+        ...selectMissedCaptureNotifications(state, device),
+        ...listSkippedNotifications(staleAlerts, device),
+      ];
+      await Promise.all(notifications.map(content => notifier.showNotification(content)));
     }
-    if (selectUncheckedCaptures(state).length > 0) {
+    // Until the user has answered the prompt, the captures wait for a later run.
+    if (status !== 'undetermined' && selectUncheckedCaptures(state).length > 0) {
       dispatch(capturesChecked(selectDoneCaptures(state).map(({ id }) => id)));
     }
   };
