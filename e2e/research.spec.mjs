@@ -133,3 +133,12 @@ test('a 403 opens the consent sheet, and the run continues after Accept', async 
 
   await expect(getStepsHeading(page)).toBeVisible();
 });
+
+test('the screen says when another device deletes its task', async ({ api, page }) => {
+  await openResearch(page);
+
+  await api.putRecords('/tasks', [{ ...task, deleted: true, updatedAt: new Date().toISOString() }]);
+
+  await page.getByRole('button', { name: 'Back to tasks' }).click();
+  await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
+});

@@ -2,7 +2,6 @@ import { defineScene, expect } from '../support/index.mjs';
 import {
   addResearchTask,
   failNextResearch,
-  getStepsHeading,
   interceptResearch,
   openResearch,
   runResearch,
@@ -31,6 +30,11 @@ defineResearchScene('running', async ({ page }) => {
 
 defineResearchScene('result', ({ page }) => runResearch(page));
 
+defineResearchScene('sources', async ({ page }) => {
+  await runResearch(page);
+  await page.getByText('Uses 1 of the 2 free runs').scrollIntoViewIfNeeded();
+});
+
 defineResearchScene('failed', async ({ page }) => {
   await failNextResearch(page, 422, 'no_sources');
   await openResearch(page);
@@ -51,5 +55,5 @@ defineResearchScene('earlier-runs-offline', async ({ fakes, page }) => {
   await expect(page.getByText('1 left', { exact: true })).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(2);
   await fakes.networkStatus.setOnline(false);
-  await expect(getStepsHeading(page)).toBeVisible();
+  await expect(page.getByText('New research needs a connection')).toBeVisible();
 });

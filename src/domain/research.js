@@ -39,7 +39,7 @@ export function describeResearchFailure(error) {
     return {
       title: 'Research was interrupted',
       message:
-        'If it still finishes, the result will appear here. Only a finished run counts, and trying again never counts it twice.',
+        'The connection dropped. If it still finishes, the result will appear here. Only a finished run counts, and a retry never counts twice.',
     };
   }
   return {

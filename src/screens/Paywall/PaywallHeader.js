@@ -13,9 +13,10 @@ import { selectUsage } from '../../store/usage';
 
 function describeReason(quotaName, usage) {
   if (!quotaName) {
-    return 'Capture, plan and research without limits';
+    return 'Say more, plan more, with no limits';
   }
-  return `You've used this month's ${usage?.[quotaName].limit ?? 'free'} ${QUOTAS[quotaName].noun}`;
+  const limit = usage?.[quotaName].limit ?? 'free';
+  return `You've used this month's ${limit}\u00a0${QUOTAS[quotaName].noun}`;
 }
 
 /** Why the paywall opened, and what Pro includes. quotaName is the limit that was reached, if any. */

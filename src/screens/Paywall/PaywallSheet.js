@@ -11,6 +11,7 @@ import { selectIsPro } from '../../store/billing';
 import { PaywallHeader } from './PaywallHeader';
 import { ProductPicker } from './ProductPicker';
 import { describeUnreachableStore } from './purchaseNotices';
+import { RestoreButton } from './RestoreButton';
 import { useProducts } from './useProducts';
 import { usePurchaseActions } from './usePurchaseActions';
 
@@ -53,7 +54,7 @@ export function PaywallSheet({ quotaName, isVisible, onClose, onHidden }) {
       }
     >
       <PaywallHeader quotaName={quotaName} onClose={decline} />
-      {!hasFailed && (
+      {!hasFailed && !actions.isUnverified && (
         <ProductPicker products={products} selectedProduct={product} onSelect={setChosenProduct} />
       )}
     </BottomSheet>
@@ -95,13 +96,7 @@ function PaywallLinks({ actions }) {
 
   return (
     <View style={styles.links}>
-      <Button
-        label="Restore purchases"
-        variant="mutedLink"
-        isCompact
-        isLoading={actions.runningAction === 'restore'}
-        onPress={actions.restore}
-      />
+      <RestoreButton actions={actions} />
       {legalLinks.map(({ label, open }) => (
         <Button
           key={label}

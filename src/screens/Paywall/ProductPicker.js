@@ -55,14 +55,14 @@ function ProductOption({ product: { period, displayPrice }, savingPercent, isSel
         {isSelected && <Icon icon={Check} color="onAccent" size={14} strokeWidth={3} />}
       </View>
       <View style={styles.texts}>
-        <View>
+        <View style={styles.titleLine}>
           <Text variant="row">{title}</Text>
-          <Text variant="detail" color={savingPercent > 0 ? 'accent' : 'textMuted'}>
-            {detail}
+          <Text variant="button">
+            {displayPrice} / {period}
           </Text>
         </View>
-        <Text variant="button">
-          {displayPrice} / {period}
+        <Text variant="detail" color={savingPercent > 0 ? 'accent' : 'textMuted'}>
+          {detail}
         </Text>
       </View>
     </Touchable>
@@ -94,8 +94,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.round,
   },
   selectedRadio: { borderColor: colors.accent, backgroundColor: colors.accent },
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -47,7 +47,8 @@ export function describeStoreFailure(actionName, storeName) {
   }
   return {
     tone: 'danger',
-    message: `The purchase didn't go through. Check your connection and your payment method in ${storeName}, then try again.`,
+    message:
+      "The purchase didn't go through. Check your connection and payment method, then try again.",
   };
 }
 

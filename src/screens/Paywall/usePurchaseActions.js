@@ -20,13 +20,19 @@ export function usePurchaseActions() {
   const appStore = APP_STORES[useAdapters().device.platform];
   const status = useSelector(selectPurchaseStatus);
   const [{ actionName, result }, setAttempt] = useState({});
-  const { run, isRunning, error } = useAsyncAction(async (name, thunk) => {
+  const { run, isRunning, error, clearError } = useAsyncAction(async (name, thunk) => {
     setAttempt({ actionName: name });
     setAttempt({ actionName: name, result: await dispatch(thunk) });
   });
 
+  function clearAttempt() {
+    clearError();
+    setAttempt({});
+  }
+
   return {
     appStore,
+    clearAttempt,
     purchase: productId => run('purchase', purchaseProduct(productId)),
     restore: () => run('restore', restorePurchase()),
     verify: () => run('verify', retryVerification()),

@@ -1,10 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
+import { DeletedTaskScreen } from '../../components/DeletedTaskScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -23,19 +22,9 @@ import { ResearchResult } from './ResearchResult';
 import { StartResearchButton } from './StartResearchButton';
 import { useResearch } from './useResearch';
 
-export function ResearchScreen({ navigation, route }) {
+export function ResearchScreen({ route }) {
   const task = useSelector(state => selectTask(state, route.params.taskId));
-
-  if (!task) {
-    return (
-      <Screen header={<StackHeader />}>
-        <EmptyState icon={SearchX} title="This task was deleted.">
-          <Button label="Back to tasks" variant="tinted" onPress={() => navigation.popToTop()} />
-        </EmptyState>
-      </Screen>
-    );
-  }
-  return <TaskResearch task={task} />;
+  return task ? <TaskResearch task={task} /> : <DeletedTaskScreen />;
 }
 
 function TaskResearch({ task }) {

@@ -16,6 +16,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { selectIsPro } from '../../store/billing';
 import { selectUsage } from '../../store/usage';
 import { radii } from '../../theme/metrics';
+import { RestoreButton } from '../Paywall/RestoreButton';
 import { usePurchaseActions } from '../Paywall/usePurchaseActions';
 
 /** This month's usage, with the upgrade or the subscription. */
@@ -44,6 +45,11 @@ function FreeCard({ quotas, resetDate, actions }) {
   const { showPaywall } = useAiAccess();
   const { formatMonthDay } = useFormatters();
 
+  function openPaywall() {
+    actions.clearAttempt();
+    showPaywall();
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
@@ -61,14 +67,8 @@ function FreeCard({ quotas, resetDate, actions }) {
       ))}
       {actions.notice && <Notice {...actions.notice} />}
       <View>
-        <Button label="Upgrade to Pro" variant="tinted" onPress={() => showPaywall()} />
-        <Button
-          label="Restore purchases"
-          variant="mutedLink"
-          isCompact
-          isLoading={actions.runningAction === 'restore'}
-          onPress={actions.restore}
-        />
+        <Button label="Upgrade to Pro" variant="tinted" onPress={openPaywall} />
+        <RestoreButton actions={actions} />
       </View>
     </Card>
   );
@@ -114,7 +114,7 @@ function ProCard({ quotas, appStore }) {
             Voice Do Pro
           </Text>
           <Text variant="detail" color="textMuted">
-            No monthly limits. This month so far:
+            No limits. So far this month:
           </Text>
         </View>
       </View>
