@@ -40,13 +40,20 @@ async function saveScreenshots(page, area, sceneName) {
   }
 }
 
+/** ChoicePicker lays a transparent menu over a visible row, and only that row's text is read. */
+function isInvisibleMenuText(ruleId, node) {
+  return ruleId === 'color-contrast' && node.html.startsWith('<select');
+}
+
 async function expectAccessible(page) {
   for (const colorScheme of COLOR_SCHEMES) {
     await applyColorScheme(page, colorScheme);
     const axe = new AxeBuilder({ page }).setLegacyMode().withRules(AXE_RULES);
     const { violations } = await axe.analyze();
     const failures = violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+      nodes
+        .filter(node => !isInvisibleMenuText(id, node))
+        .map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
     expect(failures, `axe violations in the ${colorScheme} theme`).toEqual([]);
   }

@@ -1,11 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AutosaveInput } from '../../components/AutosaveInput';
-import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedTaskScreen } from '../../components/DeletedTaskScreen';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -25,13 +23,7 @@ export function TaskScreen({ navigation, route }) {
   const task = useSelector(state => selectTask(state, route.params.taskId));
 
   if (!task) {
-    return (
-      <Screen header={<StackHeader />}>
-        <EmptyState icon={SearchX} title="This task was deleted.">
-          <Button label="Back to tasks" variant="tinted" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </Screen>
-    );
+    return <DeletedTaskScreen />;
   }
 
   const changeTask = changes => dispatch(updateTask(task.id, changes));
