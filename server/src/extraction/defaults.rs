@@ -12,7 +12,7 @@ use crate::tasks::Reminder;
 pub const DATE_RANGE: RangeInclusive<Date> =
     Date::constant(1970, 1, 1)..=Date::constant(2999, 12, 31);
 const DEFAULT_REMINDER_TIME: Time = Time::constant(9, 0, 0, 0);
-const MAX_TITLE_LENGTH: usize = 200;
+pub const MAX_TITLE_LENGTH: usize = 200;
 
 /// Completes `task`: a time gets a date, a reminder gets a date and a time, and the part of a title
 /// past 200 characters moves to the notes.

@@ -138,7 +138,10 @@ fn is_context_for(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
     let is_adverbial = clause
         .get_first_word(chunks)
         .is_some_and(|word| word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS));
-    is_adverbial || opens_with(chunks, next, &["so"]) && !clause.starts_with_verb(chunks)
+    // A dated event is a task of its own before "so I need to".
+    let are_both_tasks = clause.schedule.is_some() && next.lead_in.is_some() && next.has_words();
+    let is_reason = opens_with(chunks, next, &["so"]) && !clause.starts_with_verb(chunks);
+    is_adverbial || is_reason && !are_both_tasks
 }
 
 /// True for the unknown words before a request: "Robot, set an alarm".

@@ -47,7 +47,7 @@ phrase_set!(
     to|that|which will? ring|rings|sound|sounds"
 );
 
-/// Parses "set up an alarm". Of "set a gym alarm" it parses "set a", leaving "gym" for the title.
+/// Parses "add a new alarm". Of "set a gym alarm" it parses "set a", leaving "gym" for the title.
 pub fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
     let start = *cursor;
     cursor.expect_phrase(&SET_VERBS)?;

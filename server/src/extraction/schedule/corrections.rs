@@ -13,8 +13,7 @@ const MAX_MARKER_COUNT: usize = 10;
 phrase_set!(
     MARKERS = "no|nope|sorry|actually|wait|oops|correction, or? rather, i mean|meant,
     scratch|scrap that, hang|hold on, let's|better? make that|it, change|move that|it to,
-    let's say|do, on second thought|thoughts, my mistake|bad, that should be, no|sorry|actually,
-    wait, ? it's|that's, or maybe"
+    let's say|do, on second thought|thoughts, my mistake|bad, that should be, or maybe"
 );
 phrase_set!(FILLERS = "um|uh|er|erm|oh|hmm|well|ah|it's|that's");
 

@@ -140,3 +140,11 @@ fn a_relative_clause_or_joint_subject_starts_no_task() {
         "Al and I need to renew the lease",
     ]);
 }
+
+#[test]
+fn a_dated_event_and_the_obligation_that_follows_from_it_are_two_tasks() {
+    assert_dues(
+        "Jo is coming on Friday so I need to buy rice",
+        &["2027-01-15", ""],
+    );
+}

@@ -1,6 +1,6 @@
 //! What a title loses and what it keeps.
 
-use super::{assert_titles, assert_unchanged};
+use super::{assert_titles, assert_unchanged, extract_on_sunday};
 
 #[test]
 fn a_title_loses_fillers_the_request_and_its_fields() {
@@ -81,4 +81,14 @@ fn a_title_loses_a_polite_preamble() {
 #[test]
 fn a_word_that_describes_an_alarm_is_not_its_subject() {
     assert_titles("set a backup alarm for 6", &["Backup alarm"]);
+}
+
+#[test]
+fn a_long_list_overflows_into_notes_that_are_no_longer_than_the_note() {
+    let text = format!("Shopping:\n{}", "figs\n".repeat(1998));
+
+    let notes = extract_on_sunday(&text).remove(0).notes.unwrap();
+
+    assert!(notes.ends_with("figs\nfigs"));
+    assert!(notes.len() <= text.len());
 }

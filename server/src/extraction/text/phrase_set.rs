@@ -68,8 +68,10 @@ impl PhraseSet {
 }
 
 fn parse_slot(source: &'static str) -> Slot {
+    let words: Vec<_> = source.trim_end_matches('?').split('|').collect();
+    debug_assert!(!words.contains(&""), "slot {source:?} has an empty word");
     Slot {
-        words: source.trim_end_matches('?').split('|').collect(),
+        words,
         is_optional: source.ends_with('?'),
     }
 }

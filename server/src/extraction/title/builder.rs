@@ -1,6 +1,7 @@
 //! Joins the tokens of a title, and repairs the gaps that removed tokens leave.
 
 use crate::extraction::chunks::Chunk;
+use crate::extraction::defaults::MAX_TITLE_LENGTH;
 use crate::extraction::text::{Token, TokenKind, phrase_set};
 use crate::extraction::vocabulary::is_verb;
 
@@ -111,10 +112,17 @@ impl<'a> TitleBuilder<'a> {
         self.move_opening_adverbial();
         let mut text = String::new();
         for (token, has_space_before) in self.tokens {
-            if has_space_before && !text.is_empty() {
+            if has_space_before && !text.is_empty() && !text.ends_with('\n') {
                 text.push(' ');
             }
-            text.push_str(token.text);
+            // The part that overflows into the notes keeps its lines, and so never outgrows the note.
+            let is_notes_line_break =
+                token.kind == TokenKind::LineBreak && text.chars().nth(MAX_TITLE_LENGTH).is_some();
+            text.push_str(if is_notes_line_break {
+                "\n"
+            } else {
+                token.text
+            });
         }
         text
     }

@@ -74,7 +74,7 @@ phrase_set!(
     /// Names and compounds whose words only look like a date, a request, a priority or a new task.
     pub FIXED_EXPRESSIONS = "black|good friday, cyber|easter monday, easter|palm sunday,
     ash wednesday, ruby|shrove|super|fat tuesday, tgi friday|fridays|friday's, casual friday,
-    wednesday addams, saturday night live|fever, friday night lights,
+     saturday night live|fever,
     monday|thursday|sunday night football, sunday school|roast|paper|papers|times|best, usa today,
     the today|tonight show, tomorrow never dies, tomorrow's world, urgent care,
     thank you note|notes|card|cards|letter|letters|email|emails|gift,
