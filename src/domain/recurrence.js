@@ -1,7 +1,20 @@
-import { DAY_MS, addDays, countDaysBetween, toUtcMidnight } from './dates';
+import { DAY_MS, countDaysBetween, toUtcMidnight } from './dates';
 
 /** The longest gap between two occurrences: one month. */
 const MAX_INTERVAL_DAYS = 31;
+
+const padNumber = value => (value < 10 ? `0${value}` : value);
+
+/** Returns the YYYY-MM-DD date of day. toISOString is too slow for years of occurrences. */
+function formatDay(day) {
+  return `${day.getUTCFullYear()}-${padNumber(day.getUTCMonth() + 1)}-${padNumber(
+    day.getUTCDate(),
+  )}`;
+}
+
+function getFirstInstant(habit, date) {
+  return toUtcMidnight(date > habit.startDate ? date : habit.startDate);
+}
 
 /** @param {Date} day Midnight UTC of a calendar date. */
 function isScheduledDay({ frequency, weekdays, monthDay }, day) {
@@ -20,13 +33,13 @@ function isScheduledDay({ frequency, weekdays, monthDay }, day) {
  * A monthDay that a month lacks falls on that month's last day.
  */
 export function listOccurrences(habit, startDate, endDate) {
-  const firstInstant = Math.max(toUtcMidnight(startDate), toUtcMidnight(habit.startDate));
+  const firstInstant = getFirstInstant(habit, startDate);
   const lastInstant = toUtcMidnight(endDate);
   const dates = [];
   for (let instant = firstInstant; instant <= lastInstant; instant += DAY_MS) {
     const day = new Date(instant);
     if (isScheduledDay(habit, day)) {
-      dates.push(day.toISOString().slice(0, 10));
+      dates.push(formatDay(day));
     }
   }
   return dates;
@@ -38,8 +51,14 @@ export function isOccurrence(habit, date) {
 
 /** Returns the first occurrence of habit on or after date. */
 export function getNextOccurrence(habit, date) {
-  const firstDate = date > habit.startDate ? date : habit.startDate;
-  return listOccurrences(habit, firstDate, addDays(firstDate, MAX_INTERVAL_DAYS))[0];
+  const day = new Date(getFirstInstant(habit, date));
+  for (let dayCount = 0; dayCount <= MAX_INTERVAL_DAYS; dayCount += 1) {
+    if (isScheduledDay(habit, day)) {
+      return formatDay(day);
+    }
+    day.setUTCDate(day.getUTCDate() + 1);
+  }
+  throw new Error(`habit (${habit.id}) has no occurrence within ${MAX_INTERVAL_DAYS} days`);
 }
 
 /** Returns `{ today, later }`: the habits that occur today, and the others by next occurrence. */
