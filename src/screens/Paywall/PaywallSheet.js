@@ -15,8 +15,6 @@ import { RestoreButton } from './RestoreButton';
 import { useProducts } from './useProducts';
 import { usePurchaseActions } from './usePurchaseActions';
 
-const getFirstWord = text => text.split(' ')[0];
-
 /** Calls onClose with whether the account was upgraded, here or by a purchase verified later. */
 export function PaywallSheet({ quotaName, isVisible, onClose, onHidden }) {
   const showToast = useShowToast();
@@ -97,12 +95,12 @@ function PaywallLinks({ actions }) {
   return (
     <View style={styles.links}>
       <RestoreButton actions={actions} />
-      {legalLinks.map(({ label, open }) => (
+      {legalLinks.map(({ label, shortLabel, open }) => (
         <Button
           key={label}
           role="link"
           aria-label={label}
-          label={getFirstWord(label)}
+          label={shortLabel}
           variant="mutedLink"
           isCompact
           onPress={open}
