@@ -2,7 +2,7 @@ import { prepareDemoAccount } from '../dev/sampleData/demoAccount.mjs';
 import { DEMO_LOGIN } from '../dev/sampleData/demoLogin.mjs';
 import { createSpokenAudio } from '../dev/spokenAudio.mjs';
 import { createClient } from '../dev/stack/client.mjs';
-import { expect, getTimestamp, test } from './support/index.mjs';
+import { buildTask, expect, getDate, test } from './support/index.mjs';
 
 /** Opens the panel and returns the frame of the phone beside it. */
 async function openPreview(page) {
@@ -58,10 +58,13 @@ test("the phone's state survives a reload", async ({ page }) => {
   await expect(page.getByLabel('Microphone')).toHaveValue('denied');
 });
 
-test('an alarm fired from the panel shows only a Stop button', async ({ page }) => {
+test('an alarm fired from the panel shows only a Stop button', async ({ account, api, page }) => {
+  const alarm = { title: 'Stretch', dueDate: getDate(1), dueTime: '15:00', reminder: 'alarm' };
+  await api.putRecords('/tasks', [buildTask(alarm)]);
   const phone = await openPreview(page);
-  const alarm = { id: 'a', kind: 'alarm', title: 'Stretch', fireAt: getTimestamp('15:00', 1) };
-  await phone.evaluate(alert => window.phone.adapters.notifier.schedule(alert), alarm);
+  await page.getByRole('combobox', { name: /^Alarms/ }).selectOption('Allowed');
+  const { email, password } = account;
+  await phone.evaluate(login => window.phone.signIn(login), { email, password });
 
   await page.getByRole('button', { name: 'Fire Stretch' }).click();
 
