@@ -24,6 +24,8 @@ struct Slot {
 }
 
 pub struct PhraseSet {
+    /// The union of [`compute_word_bit`] over the first words. It rejects most words unhashed.
+    first_word_bits: u128,
     /// For each word that can start a phrase, the slots that can follow it.
     tails_by_first_word: FxHashMap<&'static str, Vec<Vec<Slot>>>,
 }
@@ -43,28 +45,45 @@ impl PhraseSet {
                 }
             }
         }
+        let first_word_bits = tails_by_first_word
+            .keys()
+            .fold(0, |bits, word| bits | compute_word_bit(word));
         Self {
+            first_word_bits,
             tails_by_first_word,
         }
     }
 
+    #[inline]
+    fn find_tails(&self, word: &str) -> Option<&Vec<Vec<Slot>>> {
+        (self.first_word_bits & compute_word_bit(word) != 0)
+            .then(|| self.tails_by_first_word.get(word))?
+    }
+
     /// Returns whether `word` alone is a phrase of this set.
     pub fn contains(&self, word: &str) -> bool {
-        self.tails_by_first_word
-            .get(word)
+        self.find_tails(word)
             .is_some_and(|tails| tails.iter().any(|tail| match_slots(tail, &[]).is_some()))
     }
 
     /// Returns the token count of the longest phrase at the start of `tokens`.
+    #[inline]
     pub fn match_prefix(&self, tokens: &[Token]) -> Option<usize> {
         let (first, rest) = tokens.split_first()?;
-        let tails = self.tails_by_first_word.get(first.word.as_ref())?;
+        let tails = self.find_tails(&first.word)?;
         let tail_length = tails
             .iter()
             .filter_map(|tail| match_slots(tail, rest))
             .max()?;
         Some(tail_length + 1)
     }
+}
+
+/// Maps the first byte and the length of `word` to one bit.
+#[inline]
+fn compute_word_bit(word: &str) -> u128 {
+    let first_byte = word.bytes().next().map_or(0, usize::from);
+    1 << ((first_byte + 27 * word.len()) % 128)
 }
 
 fn parse_slot(source: &'static str) -> Slot {
