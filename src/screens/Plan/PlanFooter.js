@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { GUTTER } from '../../theme/metrics';
@@ -6,16 +6,28 @@ import { DraftButtons } from './DraftButtons';
 import { GeneratePrompt } from './GeneratePrompt';
 import { PlanNotice } from './PlanNotice';
 import { UnscheduledTasks } from './UnscheduledTasks';
+import { useTaskEntries } from './useTaskEntries';
 
 /** What stays in view below the timeline. onLayout reports its size. */
 export function PlanFooter({ dayPlan, actions, onSelectDate, onLayout }) {
   const styles = useStyles();
   const { date, today, plan, draft } = dayPlan;
+  const unscheduledEntries = useTaskEntries(
+    date < today ? undefined : plan?.unscheduledTasks,
+  ).filter(({ task }) => task.status === 'open');
+  const hasContent = !plan || draft || actions.error || unscheduledEntries.length > 0;
 
   return (
-    <View onLayout={onLayout} style={styles.footer}>
+    <ScrollView
+      bounces={false}
+      onLayout={onLayout}
+      style={styles.footer}
+      contentContainerStyle={hasContent && styles.content}
+    >
       <PlanNotice dayPlan={dayPlan} actions={actions} />
-      {plan && date >= today && <UnscheduledTasks plan={plan} />}
+      {unscheduledEntries.length > 0 && (
+        <UnscheduledTasks plan={plan} entries={unscheduledEntries} />
+      )}
       {draft && <DraftButtons draft={draft} actions={actions} />}
       {!plan && <GeneratePrompt dayPlan={dayPlan} actions={actions} onSelectDate={onSelectDate} />}
       <ConfirmDialog
@@ -26,12 +38,14 @@ export function PlanFooter({ dayPlan, actions, onSelectDate, onLayout }) {
         onConfirm={actions.confirmReplace}
         onCancel={actions.cancelReplace}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  footer: {
+  // It scrolls only when large text makes it too tall.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  content: {
     gap: 8,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,

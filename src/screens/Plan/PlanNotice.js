@@ -24,7 +24,7 @@ function describeDraft({ draft, hours }) {
   return null;
 }
 
-function getRecoveryProps({ generation, generate, accept, clearErrors }, error) {
+function getRecoveryProps({ generation, generate, accept, clearErrors, error }) {
   if (error.code === 'calendar') {
     return {
       actionLabel: 'Plan without it',
@@ -39,13 +39,13 @@ function getRecoveryProps({ generation, generate, accept, clearErrors }, error) 
 
 /** The failure of the last Generate or Accept, or else a remark on the draft. */
 export function PlanNotice({ dayPlan, actions }) {
-  const error = actions.generation.error ?? actions.acceptance.error;
+  const { error } = actions;
   if (error) {
     return (
       <Notice
         tone="danger"
         message={describeError(error, ERROR_MESSAGES)}
-        {...getRecoveryProps(actions, error)}
+        {...getRecoveryProps(actions)}
       />
     );
   }

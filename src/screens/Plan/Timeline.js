@@ -77,7 +77,7 @@ export function Timeline({ dayPlan, onOpenBlock }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  viewport: { marginTop: 4, borderTopWidth: 1, borderColor: colors.divider },
+  viewport: { flex: 1, marginTop: 4, borderTopWidth: 1, borderColor: colors.divider },
   content: { paddingVertical: TIMELINE_PADDING },
   items: { flex: 1, marginLeft: HOUR_LABEL_WIDTH, marginRight: GUTTER },
 }));

@@ -12,18 +12,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeUnscheduledReason } from '../../domain/unscheduledReasons';
 import { TOUCH_TARGET } from '../../theme/metrics';
-import { useTaskEntries } from './useTaskEntries';
 
-/** The "Didn't fit" card of plan. It shows a draft's first task, and opens the whole list. */
-export function UnscheduledTasks({ plan }) {
+/** The "Didn't fit" card of plan. It shows the first of a draft's entries, and opens the whole list. */
+export function UnscheduledTasks({ plan, entries }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState({ isVisible: false });
-  const entries = useTaskEntries(plan.unscheduledTasks).filter(
-    ({ task }) => task.status === 'open',
-  );
-  if (entries.length === 0) {
-    return null;
-  }
 
   const unlistedCount = plan.unscheduledCount - plan.unscheduledTasks.length;
   const count = entries.length + unlistedCount;

@@ -55,6 +55,7 @@ export function useDraftActions({ date, hours, accepted, draft, calendar }) {
   return {
     generation,
     acceptance,
+    error: generation.error ?? acceptance.error,
     isConfirmingReplace,
     clearErrors,
     appendRemainingCount: label =>
