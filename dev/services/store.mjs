@@ -6,13 +6,15 @@ import { createPurchaseLedger, PRODUCT_IDS } from './storePurchases.mjs';
 
 const STATUS_BY_ACTION = { complete: 'active', refund: 'refunded', expire: 'expired' };
 
-function createPurchaseRoutes(ledger) {
-  function getPurchase(purchaseToken) {
+function createPurchaseRoutes(ledger, appStore) {
+  async function getPurchase(purchaseToken) {
     const purchase = ledger.findPurchase(purchaseToken);
     if (!purchase) {
       throw new HttpError(404, { message: `purchaseToken (${purchaseToken}) is unknown` });
     }
-    return { body: purchase };
+    const signedTransaction =
+      purchase.store === 'appStore' ? await appStore.signTransaction(purchase) : undefined;
+    return { body: { ...purchase, signedTransaction } };
   }
 
   function changeStatus(purchaseToken, status) {
@@ -55,7 +57,7 @@ export async function startStoreService() {
   const { baseUrl, stop } = await startJsonService({
     ...appStore.routes,
     ...playStore.routes,
-    ...createPurchaseRoutes(ledger),
+    ...createPurchaseRoutes(ledger, appStore),
     'PUT /availability': async request => {
       const body = await request.json();
       requireOneOf('isAvailable', body.isAvailable, [true, false]);

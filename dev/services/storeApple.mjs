@@ -12,7 +12,7 @@ export async function createAppStoreApi(findPurchase) {
   const clientKey = await generateClientKey('ES256', 401);
   const { privateKey } = await generateKeyPair('ES256');
 
-  async function buildLastTransaction(purchase) {
+  function signTransaction(purchase) {
     const expiresDate = Date.parse(purchase.expiresAt);
     const transactionInfo = new SignJWT({
       bundleId: BUNDLE_ID,
@@ -23,12 +23,7 @@ export async function createAppStoreApi(findPurchase) {
       expiresDate,
       revocationDate: purchase.status === 'refunded' ? expiresDate : undefined,
     });
-    transactionInfo.setProtectedHeader({ alg: 'ES256' });
-    return {
-      originalTransactionId: purchase.purchaseToken,
-      status: STATUS_CODES[purchase.status],
-      signedTransactionInfo: await transactionInfo.sign(privateKey),
-    };
+    return transactionInfo.setProtectedHeader({ alg: 'ES256' }).sign(privateKey);
   }
 
   async function getStatuses(request, params) {
@@ -38,13 +33,20 @@ export async function createAppStoreApi(findPurchase) {
     if (purchase?.store !== 'appStore' || purchase.status === 'pending') {
       throw new HttpError(404, { errorCode: 4040010, errorMessage: 'Transaction id not found.' });
     }
-    const lastTransactions = [await buildLastTransaction(purchase)];
+    const lastTransactions = [
+      {
+        originalTransactionId: purchase.purchaseToken,
+        status: STATUS_CODES[purchase.status],
+        signedTransactionInfo: await signTransaction(purchase),
+      },
+    ];
     return {
       body: { environment: 'Production', bundleId: BUNDLE_ID, data: [{ lastTransactions }] },
     };
   }
 
   return {
+    signTransaction,
     routes: { 'GET /inApps/v1/subscriptions/:transactionId': getStatuses },
     buildEnvironment: baseUrl => ({
       APP_STORE_PRIVATE_KEY: clientKey.privateKeyPem,

@@ -3,6 +3,8 @@ CREATE TABLE usage_runs (
     id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     action text NOT NULL CHECK (action IN ('capture', 'research', 'plan')),
+    -- The id of the capture, research run or plan.
+    record_id text,
     -- The first day of the quota month.
     month date NOT NULL,
     status text NOT NULL CHECK (status IN ('reserved', 'counted', 'released')),

@@ -15,10 +15,7 @@ use actix_web::{
 };
 use anyhow::Context;
 use ipnet::IpNet;
-use sqlx::{
-    Connection, PgPool,
-    postgres::{PgListener, PgPoolOptions},
-};
+use sqlx::{Connection, PgConnection, PgPool, postgres::PgListener};
 use tokio::task::JoinSet;
 use utoipa_actix_web::AppExt;
 
@@ -26,19 +23,19 @@ use crate::{
     accounts::{PasswordHasher, SessionKeys},
     ai, billing, captures,
     config::{Config, Environment},
+    database::connect_database,
     events::{self, EventBus},
     identity, mail, password_reset, request, research, routes,
 };
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(30);
-/// A pooled connection that was idle for longer is tested before use.
-const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
 
 pub struct AppState {
     pub pool: PgPool,
     /// The base of the links that the server hands out, with no trailing slash.
     pub public_url: String,
     pub trusted_proxies: Vec<IpNet>,
+    pub ping_interval: Duration,
     pub session_keys: SessionKeys,
     pub password_hasher: PasswordHasher,
     pub events: EventBus,
@@ -83,6 +80,7 @@ impl Application {
                 None => format!("http://{address}"),
             },
             trusted_proxies: config.trusted_proxies,
+            ping_interval: config.ping_interval,
             session_keys: SessionKeys::new(&config.session_secret)?,
             password_hasher: PasswordHasher::default(),
             events: EventBus::default(),
@@ -126,30 +124,11 @@ impl Application {
         stopping.await;
         server.await??;
         background_tasks.shutdown().await;
-        events::flush_outbox(&self.state).await
+        // A pooled connection stops working with the HTTP worker that opened it.
+        let mut connection = PgConnection::connect_with(&self.state.pool.connect_options()).await?;
+        events::flush_outbox(&self.state.events, &mut connection).await?;
+        Ok(connection.close().await?)
     }
-}
-
-async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
-    let pool = PgPoolOptions::new()
-        .max_connections(config.database_pool_size)
-        .test_before_acquire(false)
-        .before_acquire(|connection, metadata| {
-            Box::pin(async move {
-                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
-                    connection.ping().await?;
-                }
-                Ok(true)
-            })
-        })
-        .connect(&config.database_url)
-        .await
-        .context("cannot connect to DATABASE_URL")?;
-    sqlx::migrate!()
-        .run(&pool)
-        .await
-        .context("cannot apply the migrations")?;
-    Ok(pool)
 }
 
 fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
@@ -167,6 +146,7 @@ fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Resul
                     .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff")),
             )
             .wrap(from_fn(request::log_request))
+            .wrap(from_fn(request::detach_handler))
     });
     Ok(server
         .disable_signals()

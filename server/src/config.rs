@@ -1,6 +1,8 @@
 //! Environment variables, and the settings that belong to no single feature.
 
-use std::{collections::HashMap, fmt::Display, net::IpAddr, num::NonZeroU32, str::FromStr};
+use std::{
+    collections::HashMap, fmt::Display, net::IpAddr, num::NonZeroU32, str::FromStr, time::Duration,
+};
 
 use anyhow::{Context, anyhow, ensure};
 use ipnet::IpNet;
@@ -10,6 +12,7 @@ use crate::http_client::is_web_url;
 
 const MIN_SESSION_SECRET_BYTES: usize = 32;
 const DEFAULT_POOL_SIZE: u32 = 10;
+const DEFAULT_PING_SECONDS: u32 = 20;
 
 /// A snapshot of environment variables. A blank value counts as unset.
 #[derive(Clone, Default)]
@@ -60,6 +63,7 @@ pub struct Config {
     pub bind_address: String,
     pub public_url: Option<Url>,
     pub trusted_proxies: Vec<IpNet>,
+    pub ping_interval: Duration,
 }
 
 impl Config {
@@ -70,6 +74,9 @@ impl Config {
             "SESSION_SECRET has {} bytes, but needs at least {MIN_SESSION_SECRET_BYTES}",
             session_secret.len()
         );
+        let ping_seconds = environment
+            .parse("WEBSOCKET_PING_SECONDS")?
+            .map_or(DEFAULT_PING_SECONDS, NonZeroU32::get);
         Ok(Self {
             database_url: environment.require("DATABASE_URL")?.to_owned(),
             database_pool_size: environment
@@ -89,6 +96,7 @@ impl Config {
                     .collect::<Result<_, _>>()?,
                 None => Vec::new(),
             },
+            ping_interval: Duration::from_secs(ping_seconds.into()),
         })
     }
 }

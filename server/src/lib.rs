@@ -6,6 +6,7 @@ pub mod app;
 pub mod billing;
 pub mod captures;
 pub mod config;
+pub mod database;
 pub mod error;
 pub mod events;
 pub mod extraction;

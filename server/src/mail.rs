@@ -62,6 +62,7 @@ impl Mailer {
 fn redact_error(error: smtp::Error) -> anyhow::Error {
     match error.status() {
         Some(code) => anyhow!("the SMTP server replied {code}"),
+        None if error.is_response() => anyhow!("the SMTP server sent a malformed reply"),
         None => error.into(),
     }
 }

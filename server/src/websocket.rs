@@ -1,6 +1,6 @@
 //! Live updates: one actor per WebSocket, which names the topics that changed.
 
-use std::time::{Duration, Instant};
+use std::time::Duration;
 
 use actix::{Actor, ActorContext, ActorFutureExt, AsyncContext, StreamHandler, WrapFuture};
 use actix_web::{
@@ -21,8 +21,7 @@ use crate::{
 
 const MAX_FRAME_BYTES: usize = 4 * 1024;
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(5);
-const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(20);
-const CLIENT_TIMEOUT: Duration = Duration::from_secs(60);
+const MAX_UNANSWERED_PING_COUNT: u32 = 2;
 /// Keeps the session in use, and notices its end if that event was lost.
 const SESSION_RENEWAL_INTERVAL: Duration = Duration::from_mins(5);
 
@@ -45,7 +44,7 @@ pub(crate) async fn open_socket(
     let socket = Socket {
         state,
         session: None,
-        last_received_at: Instant::now(),
+        unanswered_ping_count: 0,
     };
     ws::WsResponseBuilder::new(socket, &request, payload)
         .frame_size(MAX_FRAME_BYTES)
@@ -68,7 +67,7 @@ enum ServerMessage {
 struct Socket {
     state: Data<AppState>,
     session: Option<Session>,
-    last_received_at: Instant,
+    unanswered_ping_count: u32,
 }
 
 type Context = WebsocketContext<Socket>;
@@ -82,7 +81,7 @@ impl Actor for Socket {
                 close_socket(context, TIMED_OUT);
             }
         });
-        context.run_interval(HEARTBEAT_INTERVAL, Self::send_heartbeat);
+        context.run_interval(self.state.ping_interval, Self::send_heartbeat);
         context.run_interval(SESSION_RENEWAL_INTERVAL, Self::verify_session);
 
         let mut disconnect_receiver = self.state.events.watch_disconnect();
@@ -144,9 +143,10 @@ impl Socket {
     }
 
     fn send_heartbeat(&mut self, context: &mut Context) {
-        if self.last_received_at.elapsed() > CLIENT_TIMEOUT {
+        if self.unanswered_ping_count == MAX_UNANSWERED_PING_COUNT {
             close_socket(context, TIMED_OUT);
         } else {
+            self.unanswered_ping_count += 1;
             context.ping(b"");
         }
     }
@@ -154,7 +154,7 @@ impl Socket {
 
 impl StreamHandler<Result<ws::Message, ws::ProtocolError>> for Socket {
     fn handle(&mut self, message: Result<ws::Message, ws::ProtocolError>, context: &mut Context) {
-        self.last_received_at = Instant::now();
+        self.unanswered_ping_count = 0;
         match message {
             Ok(ws::Message::Text(text)) if self.session.is_none() => {
                 self.authenticate(&text, context)

@@ -57,6 +57,23 @@ struct TransactionInfo {
     product_id: String,
     expires_date: i64,
     app_account_token: Option<Uuid>,
+    app_transaction_id: Option<String>,
+}
+
+impl TransactionInfo {
+    /// Returns a value that a transaction id does not reveal: the random account id that the app
+    /// gave at purchase or, for a purchase made in the store, the id of the customer's download.
+    fn get_holder_secret(&self) -> Option<String> {
+        let account_token = self.app_account_token.map(|token| token.to_string());
+        account_token.or_else(|| self.app_transaction_id.clone())
+    }
+}
+
+/// Reads the holder's secret from a device's JWS. Its signature is not checked, because the secret
+/// is only compared with the one that Apple reports.
+pub fn read_holder_secret(signed_transaction: &str) -> Option<String> {
+    let info: TransactionInfo = insecure_decode_claims(signed_transaction).ok()?;
+    info.get_holder_secret()
 }
 
 #[derive(Deserialize)]
@@ -157,6 +174,7 @@ fn parse_transaction(transaction: &LastTransaction) -> anyhow::Result<Option<Sub
     };
     Ok(Some(Subscription {
         store: Store::AppStore,
+        holder_secret: info.get_holder_secret(),
         purchase_id: info.original_transaction_id,
         product_id: info.product_id,
         status,

@@ -12,23 +12,29 @@ use crate::{accounts, app::AppState, error::ApiResult, events::Topic};
 pub enum Binding {
     Bound,
     OwnedByAnotherAccount,
+    HolderNotProven,
     SandboxNotAllowed,
 }
 
 /// Stores `subscription` for `user_id` if it is theirs.
 ///
 /// The owner is the account that the store names. If that account was deleted, or the store names
-/// none, the owner is the first account that presents the purchase.
+/// none, the owner is the first account that presents the purchase's `holder_secret`.
 pub async fn bind_subscription(
     state: &AppState,
     user_id: Uuid,
     subscription: &Subscription,
+    presented_secret: Option<&str>,
 ) -> ApiResult<Binding> {
     let mut transaction = state.pool.begin().await?;
     let bound_user_id = repository::lock_purchase(&mut transaction, subscription).await?;
     let named_user_id = repository::find_named_user(&mut transaction, subscription).await?;
-    if named_user_id.or(bound_user_id).unwrap_or(user_id) != user_id {
-        return Ok(Binding::OwnedByAnotherAccount);
+    let is_holder =
+        presented_secret.is_some() && presented_secret == subscription.holder_secret.as_deref();
+    match named_user_id.or(bound_user_id) {
+        Some(owner_id) if owner_id != user_id => return Ok(Binding::OwnedByAnotherAccount),
+        None if !is_holder => return Ok(Binding::HolderNotProven),
+        _ => {}
     }
 
     accounts::lock_user(&mut transaction, user_id).await?;

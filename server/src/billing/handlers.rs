@@ -7,6 +7,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{
+    app_store,
     binding::{self, Binding},
     subscription::{Store, Subscription, SubscriptionStatus},
 };
@@ -21,7 +22,7 @@ use crate::{
 
 const MAX_TOKEN_LENGTH: usize = 2_000;
 
-/// Protects the stores' API quotas and slows the guessing of transaction ids.
+/// Protects the stores' API quotas.
 const VERIFICATION_LIMIT: RateLimit = RateLimit {
     name: "purchase verifications per user",
     max_count: 60,
@@ -36,6 +37,18 @@ struct Purchase {
     purchase_token: String,
     /// App Store only; production by default.
     environment: Option<StoreEnvironment>,
+    /// App Store only: the transaction's JWS. Required for a purchase that names no existing
+    /// account, because a transaction id can be guessed.
+    signed_transaction: Option<String>,
+}
+
+impl Purchase {
+    fn get_holder_secret(&self) -> Option<String> {
+        match self.store {
+            Store::AppStore => app_store::read_holder_secret(self.signed_transaction.as_deref()?),
+            Store::PlayStore => Some(self.purchase_token.clone()),
+        }
+    }
 }
 
 #[derive(Deserialize, PartialEq, ToSchema)]
@@ -68,8 +81,11 @@ pub async fn verify_purchase(
         .consume(&state.pool, session.user_id)
         .await?;
     let subscription = fetch_subscription(&state, &purchase).await?;
+    let secret = purchase.get_holder_secret();
 
-    match binding::bind_subscription(&state, session.user_id, &subscription).await? {
+    match binding::bind_subscription(&state, session.user_id, &subscription, secret.as_deref())
+        .await?
+    {
         Binding::Bound => Ok(Json(Entitlement {
             tier: accounts::get_user(&state, &state.pool, session.user_id)
                 .await?
@@ -82,6 +98,9 @@ pub async fn verify_purchase(
             StatusCode::CONFLICT,
             "purchase_belongs_to_another_account",
             "purchaseToken belongs to another account",
+        )),
+        Binding::HolderNotProven => Err(create_purchase_error(
+            "signedTransaction is missing or is not a transaction of this purchase",
         )),
         Binding::SandboxNotAllowed => Err(ApiError::new(
             StatusCode::FORBIDDEN,
@@ -97,10 +116,12 @@ async fn fetch_subscription(state: &AppState, purchase: &Purchase) -> ApiResult<
         .billing
         .fetch_subscription(purchase.store, &purchase.purchase_token, is_sandbox)
         .await?;
-    subscription.ok_or_else(|| {
-        let message = "purchaseToken is not a subscription to this app";
-        ApiError::new(StatusCode::BAD_REQUEST, "invalid_purchase", message)
-    })
+    subscription
+        .ok_or_else(|| create_purchase_error("purchaseToken is not a subscription to this app"))
+}
+
+fn create_purchase_error(message: &str) -> ApiError {
+    ApiError::new(StatusCode::BAD_REQUEST, "invalid_purchase", message)
 }
 
 /// The token becomes one path segment of the store's URL, so it must not be able to leave it.

@@ -111,6 +111,7 @@ fn parse_purchase(
     let is_paid_up = line_item.expiry_time > Some(Timestamp::now());
     Ok(Some(Subscription {
         store: Store::PlayStore,
+        holder_secret: Some(purchase_token.to_owned()),
         purchase_id: purchase_token.to_owned(),
         product_id: line_item.product_id,
         status: parse_state(&purchase.subscription_state, is_paid_up)?,

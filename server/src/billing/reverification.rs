@@ -45,11 +45,11 @@ async fn reverify_subscription(
 
     let status = match subscription {
         Some(subscription) => {
-            match binding::bind_subscription(state, stored.user_id, &subscription).await? {
+            match binding::bind_subscription(state, stored.user_id, &subscription, None).await? {
                 Binding::Bound => return Ok(()),
-                Binding::OwnedByAnotherAccount | Binding::SandboxNotAllowed => {
-                    SubscriptionStatus::Inactive
-                }
+                Binding::OwnedByAnotherAccount
+                | Binding::HolderNotProven
+                | Binding::SandboxNotAllowed => SubscriptionStatus::Inactive,
             }
         }
         // The store no longer knows the purchase, which is no refund: the paid period stands.

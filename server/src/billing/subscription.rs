@@ -48,6 +48,8 @@ pub struct Subscription {
     pub is_sandbox: bool,
     /// The account that the app named at purchase. Absent for a purchase made in the store itself.
     pub billing_account_id: Option<Uuid>,
+    /// What a device must know to claim the purchase for an account that the store does not name.
+    pub holder_secret: Option<String>,
     /// The purchase that this one replaced in a change of plan.
     pub replaced_purchase_id: Option<String>,
 }

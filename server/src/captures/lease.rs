@@ -15,7 +15,7 @@ use crate::{
 
 const MAX_PROCESSING_PER_USER: i64 = 3;
 const LEASE_DURATION: Duration = Duration::from_secs(30);
-const RENEWAL_INTERVAL: Duration = Duration::from_secs(10);
+const RENEWAL_INTERVAL: Duration = Duration::from_secs(5);
 
 /// A capture that is `processing`, as its worker sees it.
 pub struct Lease {

@@ -50,8 +50,14 @@ pub async fn accept_capture(
     {
         return Ok(stored.capture);
     }
-    let reservation =
-        usage::reserve_run(&mut transaction, &user, Action::Capture, Timestamp::now()).await?;
+    let reservation = usage::reserve_run(
+        &mut transaction,
+        &user,
+        Action::Capture,
+        &capture.id,
+        Timestamp::now(),
+    )
+    .await?;
     store_queued_capture(
         &mut transaction,
         user_id,

@@ -10,6 +10,7 @@ mod handlers;
 mod lease;
 mod lifecycle;
 mod memory;
+mod pipeline;
 mod record;
 mod request;
 mod worker;

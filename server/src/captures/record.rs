@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{ai::AiError, error::ApiResult, sync, tasks::Task, types::RecordId};
+use crate::{error::ApiResult, sync, tasks::Task, types::RecordId};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -33,32 +33,6 @@ pub enum CaptureError {
     AiRefused,
     AiInvalidOutput,
     ProcessingFailed,
-}
-
-impl From<AiError> for CaptureError {
-    fn from(error: AiError) -> Self {
-        match error {
-            AiError::ConsentRequired => Self::ConsentRequired,
-            AiError::NotConfigured(_) => Self::ServiceNotConfigured,
-            AiError::Unavailable(_) | AiError::SearchUnavailable(_) => Self::AiUnavailable,
-            AiError::Refused => Self::AiRefused,
-            AiError::InvalidOutput(_) | AiError::NoSources => Self::AiInvalidOutput,
-            AiError::Database(error) => error.into(),
-        }
-    }
-}
-
-impl From<sqlx::Error> for CaptureError {
-    fn from(error: sqlx::Error) -> Self {
-        anyhow::Error::from(error).into()
-    }
-}
-
-impl From<anyhow::Error> for CaptureError {
-    fn from(error: anyhow::Error) -> Self {
-        tracing::error!("capture processing failed: {error:#}");
-        Self::ProcessingFailed
-    }
 }
 
 #[derive(Serialize, ToSchema)]

@@ -9,21 +9,14 @@ use uuid::Uuid;
 use super::{
     completion::store_outcome,
     lease::{self, Lease},
+    pipeline::{PipelineError, extract_capture_tasks},
     record::{CaptureError, CaptureStatus},
-    request::CaptureText,
 };
 use crate::{
-    accounts::lock_user,
-    ai::{Transcription, call_with_consent},
-    app::AppState,
-    error::ApiResult,
-    events::Topic,
-    extraction::ExtractedTask,
+    accounts::lock_user, app::AppState, error::ApiResult, events::Topic, extraction::ExtractedTask,
 };
 
 const RECOVERY_INTERVAL: Duration = Duration::from_secs(2);
-/// A capture fails once this many of its leases have expired.
-const MAX_EXPIRED_LEASE_COUNT: i32 = 3;
 
 /// Takes over the captures of servers that stopped. All other work starts from
 /// `commit_and_start_next`.
@@ -64,64 +57,24 @@ pub async fn commit_and_start_next(
 
 fn spawn_processing(state: Data<AppState>, lease: Lease) {
     tokio::spawn(async move {
-        let outcome = tokio::select! {
-            outcome = extract_capture_tasks(&state, &lease) => outcome,
-            () = lease.renew_until_lost(&state.pool) => return,
-        };
-        if let Err(error) = finish_capture(&state, &lease, outcome).await {
-            tracing::error!(
-                ?error,
-                "cannot finish a capture; it is retried when its lease expires"
-            );
+        if let Err(error) = process_capture(&state, &lease).await {
+            tracing::warn!("a capture is retried when its lease expires: {error:#}");
         }
     });
 }
 
-async fn extract_capture_tasks(
-    state: &AppState,
-    lease: &Lease,
-) -> Result<Vec<ExtractedTask>, CaptureError> {
-    if lease.lease_count > MAX_EXPIRED_LEASE_COUNT {
-        return Err(CaptureError::ProcessingFailed);
-    }
-    let note = match &lease.text {
-        Some(text) => text.clone(),
-        None => transcribe_capture(state, lease).await?,
+async fn process_capture(state: &Data<AppState>, lease: &Lease) -> anyhow::Result<()> {
+    let result = tokio::select! {
+        result = extract_capture_tasks(state, lease) => result,
+        () = lease.renew_until_lost(&state.pool) => return Ok(()),
     };
-    let captured_at = lease.get_local_capture_time();
-    let extract_tasks = || state.ai.extract_tasks(&note, &captured_at);
-    Ok(call_with_consent(&state.pool, lease.user_id, extract_tasks).await?)
-}
-
-/// A lost lease gives `ProcessingFailed`, which `finish_capture` then discards.
-async fn transcribe_capture(state: &AppState, lease: &Lease) -> Result<String, CaptureError> {
-    let audio_size = lease.audio_size.unwrap_or(0) as usize;
-    let _memory_permit = state
-        .audio_budgets
-        .transcription
-        .acquire_bytes(audio_size)
-        .await?;
-    let audio = lease
-        .load_audio(&state.pool)
-        .await?
-        .ok_or(CaptureError::ProcessingFailed)?;
-
-    let transcribe_audio = || state.ai.transcribe_audio(audio.clone());
-    let transcript = match call_with_consent(&state.pool, lease.user_id, transcribe_audio).await? {
-        Transcription::Speech(text) => {
-            CaptureText::try_from(text).map_err(|_| CaptureError::AiInvalidOutput)?
-        }
-        Transcription::Silence => return Err(CaptureError::NoSpeech),
-        Transcription::UnreadableAudio => return Err(CaptureError::AudioUnreadable),
+    let outcome = match result {
+        Ok(tasks) => Ok(tasks),
+        Err(PipelineError::Failed(error)) => Err(error),
+        Err(PipelineError::LeaseLost) => return Ok(()),
+        Err(PipelineError::Interrupted(error)) => return Err(error),
     };
-    if !lease
-        .replace_audio_with_transcript(&state.pool, &transcript)
-        .await?
-    {
-        return Err(CaptureError::ProcessingFailed);
-    }
-    state.events.publish(lease.user_id, Topic::Captures);
-    Ok(transcript.to_string())
+    Ok(finish_capture(state, lease, outcome).await?)
 }
 
 /// Commits the tasks, the final status and the usage count together, or none of them.

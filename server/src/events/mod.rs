@@ -1,7 +1,7 @@
 //! Signals to a user's connected devices that something changed. They carry no data.
 //!
-//! `publish` only adds to an outbox. `relay` sends the outbox through PostgreSQL's `NOTIFY`,
-//! and every replica, this one included, delivers what it hears to its own sockets.
+//! `publish` delivers to this replica's sockets at once, and adds the event to an outbox that
+//! `relay` sends to the other replicas through PostgreSQL's `NOTIFY`.
 
 mod relay;
 
@@ -41,8 +41,9 @@ pub enum Event {
 
 type Channels = Arc<Mutex<HashMap<Uuid, broadcast::Sender<Event>>>>;
 
-#[derive(Default)]
 pub struct EventBus {
+    /// Lets the relay skip the events that this replica sent.
+    replica_id: Uuid,
     /// A set, so that equal events coalesce while they wait.
     outbox: Mutex<HashSet<(Uuid, Event)>>,
     outbox_signal: Notify,
@@ -50,15 +51,27 @@ pub struct EventBus {
     disconnect_sender: watch::Sender<()>,
 }
 
+impl Default for EventBus {
+    fn default() -> Self {
+        Self {
+            replica_id: Uuid::new_v4(),
+            outbox: Mutex::default(),
+            outbox_signal: Notify::new(),
+            channels: Channels::default(),
+            disconnect_sender: watch::Sender::default(),
+        }
+    }
+}
+
 impl EventBus {
     /// Tells the user's devices to fetch `topic`. Call it after the commit.
     pub fn publish(&self, user_id: Uuid, topic: Topic) {
-        self.enqueue([(user_id, Event::Changed(topic))]);
+        self.publish_event(user_id, Event::Changed(topic));
     }
 
     /// Closes the user's sockets whose session no longer exists. Call it after the commit.
     pub fn publish_session_end(&self, user_id: Uuid) {
-        self.enqueue([(user_id, Event::SessionEnded)]);
+        self.publish_event(user_id, Event::SessionEnded);
     }
 
     pub fn subscribe(&self, user_id: Uuid) -> Subscription {
@@ -85,12 +98,17 @@ impl EventBus {
         self.disconnect_sender.subscribe()
     }
 
-    fn enqueue(&self, events: impl IntoIterator<Item = (Uuid, Event)>) {
+    fn publish_event(&self, user_id: Uuid, event: Event) {
+        self.deliver_event(user_id, event);
+        self.enqueue_events([(user_id, event)]);
+    }
+
+    fn enqueue_events(&self, events: impl IntoIterator<Item = (Uuid, Event)>) {
         lock(&self.outbox).extend(events);
         self.outbox_signal.notify_one();
     }
 
-    fn deliver(&self, user_id: Uuid, event: Event) {
+    fn deliver_event(&self, user_id: Uuid, event: Event) {
         if let Some(sender) = lock(&self.channels).get(&user_id) {
             // Sending fails only when the last subscriber has just left.
             sender.send(event).ok();

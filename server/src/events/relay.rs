@@ -5,13 +5,13 @@ use std::time::Duration;
 use actix_web::web::Data;
 use anyhow::Context;
 use sqlx::{
-    PgPool,
+    PgExecutor, PgPool,
     postgres::{PgListener, PgPoolOptions},
 };
 use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
-use super::{Event, lock};
+use super::{Event, EventBus, lock};
 use crate::app::AppState;
 
 const CHANNEL_NAME: &str = "user_events";
@@ -25,7 +25,7 @@ const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 pub async fn run_notifier(state: Data<AppState>) {
     loop {
         state.events.outbox_signal.notified().await;
-        match flush_outbox(&state).await {
+        match flush_outbox(&state.events, &state.pool).await {
             Ok(()) => sleep(MIN_FLUSH_INTERVAL).await,
             Err(error) => {
                 tracing::warn!("{error:#}");
@@ -36,23 +36,23 @@ pub async fn run_notifier(state: Data<AppState>) {
 }
 
 /// Sends the waiting events in one statement. On failure they return to the outbox.
-pub async fn flush_outbox(state: &AppState) -> anyhow::Result<()> {
-    let events = std::mem::take(&mut *lock(&state.events.outbox));
+pub async fn flush_outbox(bus: &EventBus, executor: impl PgExecutor<'_>) -> anyhow::Result<()> {
+    let events = std::mem::take(&mut *lock(&bus.outbox));
     if events.is_empty() {
         return Ok(());
     }
     let payloads = events
         .iter()
-        .map(serde_json::to_string)
+        .map(|(user_id, event)| serde_json::to_string(&(bus.replica_id, user_id, event)))
         .collect::<Result<Vec<_>, _>>()?;
     sqlx::query!(
         "SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload",
         CHANNEL_NAME,
         &payloads
     )
-    .execute(&state.pool)
+    .execute(executor)
     .await
-    .inspect_err(|_| state.events.enqueue(events))
+    .inspect_err(|_| bus.enqueue_events(events))
     .context("cannot send events")?;
     Ok(())
 }
@@ -86,8 +86,9 @@ async fn deliver_next_event(state: &AppState, listener: &mut PgListener) -> anyh
         return Ok(());
     };
     let notification = notification?.context("the connection closed")?;
-    match serde_json::from_str::<(Uuid, Event)>(notification.payload()) {
-        Ok((user_id, event)) => state.events.deliver(user_id, event),
+    match serde_json::from_str::<(Uuid, Uuid, Event)>(notification.payload()) {
+        Ok((replica_id, ..)) if replica_id == state.events.replica_id => {}
+        Ok((_, user_id, event)) => state.events.deliver_event(user_id, event),
         Err(error) => tracing::warn!("ignoring an unknown event: {error}"),
     }
     Ok(())

@@ -1,5 +1,7 @@
 //! Verification of an OpenID Connect identity token: signature, algorithm, issuer, audience, expiry.
 
+use std::time::Instant;
+
 use jsonwebtoken::{Algorithm, Validation};
 use serde::Deserialize;
 use serde_json::Value;
@@ -47,7 +49,7 @@ impl TokenVerifier {
         let key_id = header
             .kid
             .ok_or_else(|| create_token_error("missing kid"))?;
-        let key = self.key_cache.find_key(&key_id).await?;
+        let key = self.key_cache.find_key(&key_id, Instant::now()).await?;
         let key = key.ok_or_else(|| create_token_error("unknown kid"))?;
         let token =
             jsonwebtoken::decode(token, &key, &self.validation).map_err(create_token_error)?;

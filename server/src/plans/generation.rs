@@ -31,8 +31,14 @@ pub async fn generate_draft(
     if let Some(plan) = repository::find_plan(&mut *transaction, user_id, &request.id).await? {
         return Ok(plan);
     }
-    let reservation =
-        usage::reserve_run(&mut transaction, &user, Action::Plan, Timestamp::now()).await?;
+    let reservation = usage::reserve_run(
+        &mut transaction,
+        &user,
+        Action::Plan,
+        &request.id,
+        Timestamp::now(),
+    )
+    .await?;
     transaction.commit().await?;
 
     let result = async {

@@ -57,6 +57,12 @@ impl PlanRequest {
                 message,
             ));
         }
+        let window = self.resolve_window()?;
+        if !UtcTimestamp::is_supported(window.start) || !UtcTimestamp::is_supported(window.end) {
+            return Err(ApiError::invalid_request(format!(
+                "date ({date}) has a window outside the supported years in UTC"
+            )));
+        }
         self.validate_busy_intervals()
             .map_err(ApiError::invalid_request)
     }

@@ -1,7 +1,6 @@
 //! The research endpoints.
 
 use actix_web::{get, post, web::Data};
-use anyhow::Context;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
@@ -38,9 +37,9 @@ pub async fn create_research(
     state: Data<AppState>,
     Json(request): Json<ResearchRequest>,
 ) -> ApiResult<Json<ResearchRun>> {
-    // A spawned task finishes and stores the run even if the client disconnects.
-    let run = tokio::spawn(async move { run_research(&state, session.user_id, &request).await });
-    Ok(Json(run.await.context("the research task panicked")??))
+    run_research(&state, session.user_id, &request)
+        .await
+        .map(Json)
 }
 
 /// Lists a task's finished runs, which costs no quota.

@@ -45,9 +45,14 @@ pub async fn run_research(
             None => {
                 let subject =
                     repository::get_subject(&mut *transaction, user_id, &request.task_id).await?;
-                let reservation =
-                    usage::reserve_run(&mut transaction, &user, Action::Research, Timestamp::now())
-                        .await?;
+                let reservation = usage::reserve_run(
+                    &mut transaction,
+                    &user,
+                    Action::Research,
+                    &request.id,
+                    Timestamp::now(),
+                )
+                .await?;
                 repository::insert_run(&mut *transaction, user_id, request, reservation).await?;
                 transaction.commit().await?;
                 break (subject, reservation);

@@ -124,6 +124,11 @@ impl UtcTimestamp {
         self.0.to_jiff()
     }
 
+    /// Whether `timestamp` can be parsed again after it is serialized.
+    pub fn is_supported(timestamp: Timestamp) -> bool {
+        SUPPORTED_YEARS.contains(&TimeZone::UTC.to_datetime(timestamp).year())
+    }
+
     /// Returns the earliest representable instant after this one.
     pub fn add_millisecond(self) -> Self {
         (self.to_jiff() + jiff::SignedDuration::from_millis(1)).into()
@@ -142,11 +147,7 @@ impl TryFrom<String> for UtcTimestamp {
 
     fn try_from(text: String) -> Result<Self, String> {
         match text.parse::<Timestamp>() {
-            Ok(timestamp)
-                if SUPPORTED_YEARS.contains(&TimeZone::UTC.to_datetime(timestamp).year()) =>
-            {
-                Ok(timestamp.into())
-            }
+            Ok(timestamp) if Self::is_supported(timestamp) => Ok(timestamp.into()),
             _ => Err(format!(
                 "{text:?} must be an RFC 3339 timestamp in the years {SUPPORTED_YEARS:?}"
             )),

@@ -14,7 +14,7 @@ use crate::{
     ai::AiError,
     error::{ApiError, ApiResult},
     rate_limit::RateLimit,
-    types::{LocalDate, UtcTimestamp},
+    types::{LocalDate, RecordId, UtcTimestamp},
 };
 
 /// How long a research or plan reservation occupies its slot if the server stops before settling
@@ -35,11 +35,13 @@ const RETENTION_DAYS: i32 = 90;
 pub struct Reservation(i64);
 
 /// Checks consent (403), the rate limits (429) and the quota (402), and takes a slot. Commit before
-/// an AI call.
+/// an AI call. Reservations with one `record_id` share a slot, since the caller stores and counts
+/// only one of them. A retry is therefore not refused because of its own first attempt.
 pub async fn reserve_run(
     transaction: &mut PgConnection,
     user: &LockedUser,
     action: Action,
+    record_id: &RecordId,
     now: Timestamp,
 ) -> ApiResult<Reservation> {
     if user.ai_consent_at.is_none() {
@@ -48,18 +50,19 @@ pub async fn reserve_run(
     RUN_RATE_LIMIT.consume(&mut *transaction, user.id).await?;
     let month = get_quota_month(&mut *transaction, user.id, &user.timezone, now).await?;
     if let Some(limit) = action.get_monthly_limit(user.tier) {
-        check_free_limits(transaction, user.id, action, month, limit, now).await?;
+        check_free_limits(transaction, user.id, action, record_id, month, limit, now).await?;
     }
     let expires_at =
         (action != Action::Capture).then(|| UtcTimestamp::from(now + RESERVATION_LIFETIME));
     let run_id = sqlx::query_scalar!(
-        "INSERT INTO usage_runs (user_id, action, month, status, expires_at, created_at)
-         VALUES ($1, $2, $3, 'reserved', $4, $5) RETURNING id",
+        "INSERT INTO usage_runs (user_id, action, month, status, expires_at, created_at, record_id)
+         VALUES ($1, $2, $3, 'reserved', $4, $5, $6) RETURNING id",
         user.id,
         action as Action,
         month as LocalDate,
         expires_at as Option<UtcTimestamp>,
         UtcTimestamp::from(now) as UtcTimestamp,
+        &**record_id,
     )
     .fetch_one(transaction)
     .await?;
@@ -70,6 +73,7 @@ async fn check_free_limits(
     transaction: &mut PgConnection,
     user_id: Uuid,
     action: Action,
+    record_id: &RecordId,
     month: LocalDate,
     monthly_limit: i64,
     now: Timestamp,
@@ -79,7 +83,8 @@ async fn check_free_limits(
                (SELECT count(*) FROM usage_runs
                 WHERE user_id = $1 AND month = $2 AND action = $3
                   AND (status = 'counted'
-                       OR (status = 'reserved' AND (expires_at IS NULL OR expires_at > $4)))
+                       OR (status = 'reserved' AND record_id IS DISTINCT FROM $6
+                           AND (expires_at IS NULL OR expires_at > $4)))
                ) AS "occupied_count!",
                count(*) AS "released_count!",
                min(created_at) AS first_released_at
@@ -90,6 +95,7 @@ async fn check_free_limits(
         action as Action,
         UtcTimestamp::from(now) as UtcTimestamp,
         UtcTimestamp::from(now - DAY) as UtcTimestamp,
+        &**record_id,
     )
     .fetch_one(transaction)
     .await?;

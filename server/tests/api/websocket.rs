@@ -37,7 +37,7 @@ async fn write_signals_a_device_on_another_replica() {
     let app = TestApp::spawn().await;
     let replica = app.spawn_replica().await;
     let user = app.sign_up().await;
-    let mut socket = TestSocket::authenticate(&user.connect_to(&replica)).await;
+    let mut socket = TestSocket::authenticate(&user.connect_to(&replica.client)).await;
 
     add_task(&user).await;
 
@@ -61,10 +61,11 @@ async fn write_does_not_signal_another_user() {
 }
 
 #[tokio::test]
-async fn equal_events_coalesce() {
+async fn equal_events_for_another_replica_coalesce() {
     let app = TestApp::spawn().await;
+    let replica = app.spawn_replica().await;
     let user = app.sign_up().await;
-    let mut socket = TestSocket::authenticate(&user).await;
+    let mut socket = TestSocket::authenticate(&user.connect_to(&replica.client)).await;
 
     for _ in 0..1_000 {
         app.state.events.publish(user.id, Topic::HabitChecks);
@@ -129,7 +130,7 @@ async fn account_deletion_closes_a_socket_on_another_replica() {
     let app = TestApp::spawn().await;
     let replica = app.spawn_replica().await;
     let user = app.sign_up().await;
-    let mut socket = TestSocket::authenticate(&user.connect_to(&replica)).await;
+    let mut socket = TestSocket::authenticate(&user.connect_to(&replica.client)).await;
 
     user.delete("/account").await;
 
@@ -169,4 +170,23 @@ async fn shutdown_closes_sockets_with_1012() {
         );
 
     assert_eq!(close_code, 1012);
+}
+
+#[tokio::test]
+async fn socket_that_answers_pings_stays_open() {
+    let app = TestApp::spawn_with(&[("WEBSOCKET_PING_SECONDS", "1")]).await;
+    let mut socket = TestSocket::authenticate(&*app.sign_up().await).await;
+
+    for _ in 0..3 {
+        assert!(socket.receive_frame().await.is_ping());
+    }
+}
+
+#[tokio::test]
+async fn socket_that_answers_no_ping_closes_with_4408() {
+    let app = TestApp::spawn_with(&[("WEBSOCKET_PING_SECONDS", "1")]).await;
+
+    let mut socket = TestSocket::authenticate(&*app.sign_up().await).await;
+
+    assert_eq!(socket.receive_close_code_without_pongs().await, 4408);
 }

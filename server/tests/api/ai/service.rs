@@ -18,20 +18,29 @@ impl MockAiService {
     }
 
     pub async fn spawn_with_variables(overrides: &[(&str, &str)]) -> (Self, TestApp) {
+        let service = Self::start().await;
+        let overrides = overrides
+            .iter()
+            .map(|&(name, value)| (name, value.to_owned()));
+        let app =
+            TestApp::spawn_with_owned(service.list_variables().into_iter().chain(overrides)).await;
+        (service, app)
+    }
+
+    pub async fn start() -> Self {
         // A pooled server could receive a late request from an earlier test.
-        let server = MockServer::builder().start().await;
-        let base_url = server.uri();
-        let ai_base_url = format!("{base_url}/v1");
-        let variables = [
-            ("AI_BASE_URL", ai_base_url.as_str()),
-            ("AI_API_KEY", "test-key"),
-            ("AI_TRANSCRIPTION_MODEL", "speech-model"),
-            ("AI_EXTRACTION_MODEL", "extraction-model"),
-            ("AI_RESEARCH_MODEL", "research-model"),
-            ("SEARCH_BASE_URL", base_url.as_str()),
-        ];
-        let app = TestApp::spawn_with(&[&variables, overrides].concat()).await;
-        (Self(server), app)
+        Self(MockServer::builder().start().await)
+    }
+
+    pub fn list_variables(&self) -> [(&'static str, String); 6] {
+        [
+            ("AI_BASE_URL", format!("{}/v1", self.0.uri())),
+            ("AI_API_KEY", "test-key".into()),
+            ("AI_TRANSCRIPTION_MODEL", "speech-model".into()),
+            ("AI_EXTRACTION_MODEL", "extraction-model".into()),
+            ("AI_RESEARCH_MODEL", "research-model".into()),
+            ("SEARCH_BASE_URL", self.0.uri()),
+        ]
     }
 
     pub async fn mock_chat(&self, response: impl Respond + 'static) {

@@ -1,4 +1,4 @@
-//! A mock App Store and Play Store, and a server that is configured to use them.
+//! A mock App Store and Play Store.
 
 use jiff::{SignedDuration, Timestamp};
 use serde_json::{Value, json};
@@ -7,15 +7,11 @@ use wiremock::{
     matchers::{method, path, path_regex},
 };
 
-use crate::{
-    key_pairs::{EC_KEY, KEY_ID, RSA_KEY},
-    support::TestApp,
-};
+use crate::support::key_pairs::EC_KEY;
 
 pub const BUNDLE_ID: &str = "app.voicedo.planner";
 pub const PRODUCT_ID: &str = "app.voicedo.planner.pro.monthly";
 pub const PURCHASE_TOKEN: &str = "2000000123";
-pub const SANDBOX_ACCOUNT_ID: &str = "00000000-0000-4000-8000-000000000001";
 
 #[derive(Clone, Copy, Debug)]
 pub enum Store {
@@ -32,6 +28,8 @@ pub struct StoreRecord {
     pub product_id: &'static str,
     /// App Store only.
     pub bundle_id: &'static str,
+    /// App Store only.
+    pub app_transaction_id: Option<&'static str>,
     pub app_store_status: u8,
     pub play_state: &'static str,
     pub expires_at: Timestamp,
@@ -46,6 +44,7 @@ impl StoreRecord {
             billing_account_id,
             product_id: PRODUCT_ID,
             bundle_id: BUNDLE_ID,
+            app_transaction_id: Some("704000000000000001"),
             app_store_status: 1,
             play_state: "ACTIVE",
             expires_at: Timestamp::now() + SignedDuration::from_hours(30 * 24),
@@ -59,15 +58,20 @@ impl StoreRecord {
         self.play_state = "EXPIRED";
     }
 
-    fn build_app_store_body(&self) -> Value {
-        let transaction_info = EC_KEY.sign_jwt(&json!({
+    pub fn sign_transaction(&self) -> String {
+        EC_KEY.sign_jwt(&json!({
             "bundleId": self.bundle_id,
             "environment": if self.is_sandbox { "Sandbox" } else { "Production" },
             "originalTransactionId": PURCHASE_TOKEN,
             "productId": self.product_id,
             "expiresDate": self.expires_at.as_millisecond(),
             "appAccountToken": self.billing_account_id,
-        }));
+            "appTransactionId": self.app_transaction_id,
+        }))
+    }
+
+    fn build_app_store_body(&self) -> Value {
+        let transaction_info = self.sign_transaction();
         let transaction =
             json!({ "status": self.app_store_status, "signedTransactionInfo": transaction_info });
         json!({ "data": [{ "lastTransactions": [transaction] }] })
@@ -125,28 +129,4 @@ pub async fn mount_response(server: &MockServer, response: ResponseTemplate) {
         .respond_with(response)
         .mount(server)
         .await;
-}
-
-pub async fn spawn_app(server: &MockServer) -> TestApp {
-    let url = server.uri();
-    let service_account_key = json!({
-        "client_email": "billing@example.com",
-        "private_key_id": KEY_ID,
-        "private_key": RSA_KEY.private_key_pem,
-        "token_uri": format!("{url}/token"),
-    });
-    TestApp::spawn_with(&[
-        (
-            "APP_STORE_PRIVATE_KEY",
-            &EC_KEY.private_key_pem.replace('\n', "\\n"),
-        ),
-        ("APP_STORE_KEY_ID", KEY_ID),
-        ("APP_STORE_ISSUER_ID", "test-issuer"),
-        ("APP_STORE_BASE_URL", &format!("{url}/production")),
-        ("APP_STORE_SANDBOX_BASE_URL", &format!("{url}/sandbox")),
-        ("PLAY_SERVICE_ACCOUNT_KEY", &service_account_key.to_string()),
-        ("PLAY_BASE_URL", &url),
-        ("SANDBOX_BILLING_ACCOUNT_IDS", SANDBOX_ACCOUNT_ID),
-    ])
-    .await
 }

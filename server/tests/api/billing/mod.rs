@@ -11,7 +11,7 @@ use serde_json::Value;
 use voice_do_server::billing::reverify_subscriptions;
 use wiremock::{MockServer, Request, ResponseTemplate};
 
-use crate::support::{TestApp, TestResponse, TestUser};
+use crate::support::{TestApp, TestResponse, TestUser, list_service_variables};
 
 /// A server, a mock of one store, and a free user whose active purchase that store confirms.
 struct BillingFixture {
@@ -25,7 +25,7 @@ struct BillingFixture {
 impl BillingFixture {
     async fn spawn(store: Store) -> Self {
         let store_server = MockServer::start().await;
-        let app = mock_stores::spawn_app(&store_server).await;
+        let app = TestApp::spawn_with_owned(list_service_variables(&store_server.uri())).await;
         let user = app.sign_up().await;
         let record = build_record_for(&user).await;
         let fixture = Self {
@@ -49,6 +49,14 @@ impl BillingFixture {
         fixture
     }
 
+    /// Like `spawn`, with a purchase that was made in the store and so names no account.
+    async fn spawn_unnamed(store: Store) -> Self {
+        let mut fixture = Self::spawn(store).await;
+        fixture.record.billing_account_id = None;
+        fixture.mount_record(&fixture.record).await;
+        fixture
+    }
+
     async fn mount_record(&self, record: &StoreRecord) {
         self.mount_response(self.store.build_response(record)).await;
     }
@@ -69,11 +77,18 @@ impl BillingFixture {
     }
 
     async fn verify_purchase_as(&self, user: &TestUser) -> TestResponse {
-        user.post(
-            "/billing/verify",
-            &self.store.build_purchase(PURCHASE_TOKEN),
-        )
-        .await
+        self.present_transaction(user, Some(&self.record)).await
+    }
+
+    /// Verifies the purchase from a device that holds `transaction`.
+    async fn present_transaction(
+        &self,
+        user: &TestUser,
+        transaction: Option<&StoreRecord>,
+    ) -> TestResponse {
+        let mut purchase = self.store.build_purchase(PURCHASE_TOKEN);
+        purchase["signedTransaction"] = transaction.map(StoreRecord::sign_transaction).into();
+        user.post("/billing/verify", &purchase).await
     }
 
     async fn list_store_requests(&self) -> Vec<Request> {

@@ -4,8 +4,9 @@ use futures_util::future::join_all;
 
 use super::{
     BillingFixture, build_record_for, get_tier,
-    mock_stores::{SANDBOX_ACCOUNT_ID, STORES, Store, StoreRecord},
+    mock_stores::{STORES, Store, StoreRecord},
 };
+use crate::support::SANDBOX_ACCOUNT_ID;
 
 const OWNERSHIP_ERROR: &str = "purchase_belongs_to_another_account";
 
@@ -42,9 +43,49 @@ async fn a_purchase_is_restored_from_a_deleted_account() {
 }
 
 #[tokio::test]
+async fn a_guessed_transaction_id_does_not_claim_the_purchase_of_a_deleted_account() {
+    let fixture = BillingFixture::spawn_subscribed(Store::AppStore).await;
+    fixture.user.delete("/account").await.expect_status(204);
+    let other_user = fixture.app.sign_up().await;
+    let forged_transaction = build_record_for(&other_user).await;
+
+    for transaction in [None, Some(&forged_transaction)] {
+        let response = fixture.present_transaction(&other_user, transaction).await;
+
+        response.expect_error(400, "invalid_purchase");
+    }
+}
+
+#[tokio::test]
+async fn a_guessed_transaction_id_does_not_claim_a_purchase_made_in_the_store() {
+    let fixture = BillingFixture::spawn_unnamed(Store::AppStore).await;
+    let forged_transaction = StoreRecord {
+        app_transaction_id: Some("704000000000000002"),
+        ..fixture.record.clone()
+    };
+
+    let response = fixture
+        .present_transaction(&fixture.user, Some(&forged_transaction))
+        .await;
+
+    response.expect_error(400, "invalid_purchase");
+}
+
+#[tokio::test]
+async fn a_purchase_with_no_holder_secret_cannot_be_claimed() {
+    let fixture = BillingFixture::spawn_unnamed(Store::AppStore).await;
+    fixture
+        .mount_changed_record(|record| record.app_transaction_id = None)
+        .await;
+
+    let response = fixture.present_transaction(&fixture.user, None).await;
+
+    response.expect_error(400, "invalid_purchase");
+}
+
+#[tokio::test]
 async fn a_purchase_that_names_no_account_goes_to_exactly_one_of_parallel_claimants() {
-    let fixture = BillingFixture::spawn(Store::AppStore).await;
-    fixture.mount_record(&StoreRecord::build_active(None)).await;
+    let fixture = BillingFixture::spawn_unnamed(Store::AppStore).await;
     let users = join_all((0..4).map(|_| fixture.app.sign_up())).await;
 
     join_all(users.iter().map(|user| fixture.verify_purchase_as(user))).await;
@@ -55,8 +96,7 @@ async fn a_purchase_that_names_no_account_goes_to_exactly_one_of_parallel_claima
 
 #[tokio::test]
 async fn a_bound_purchase_that_names_no_account_is_refused_for_others() {
-    let fixture = BillingFixture::spawn(Store::PlayStore).await;
-    fixture.mount_record(&StoreRecord::build_active(None)).await;
+    let fixture = BillingFixture::spawn_unnamed(Store::PlayStore).await;
     fixture.verify_purchase().await.expect_status(200);
     let other_user = fixture.app.sign_up().await;
 

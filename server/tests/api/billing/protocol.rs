@@ -8,7 +8,7 @@ use super::{
     BillingFixture,
     mock_stores::{BUNDLE_ID, PURCHASE_TOKEN, Store},
 };
-use crate::key_pairs::{EC_KEY, RSA_KEY};
+use crate::support::key_pairs::{EC_KEY, RSA_KEY};
 
 fn get_bearer_token(request: &Request) -> &str {
     let header = request.headers["authorization"].to_str().unwrap();

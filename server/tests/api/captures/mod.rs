@@ -8,4 +8,7 @@ mod support;
 mod voice;
 
 pub use events::receive_sorted_topics;
-pub use support::{assert_failed_uncounted, build_note, capture_note, pick_task_fields};
+pub use support::{
+    assert_failed_uncounted, build_hung_response, build_note, build_transcript, capture_memo,
+    capture_note, expire_leases, pick_task_fields,
+};

@@ -4,12 +4,13 @@ use std::time::Duration;
 
 use futures_util::future::join_all;
 use serde_json::json;
+use voice_do_server::types::UtcTimestamp;
 use wiremock::ResponseTemplate;
 
 use super::support::*;
 use crate::{
     ai::{MockAiService, build_extraction},
-    support::{TestApp, TestUser},
+    support::{TestApp, TestUser, wait_until},
     usage::get_used_count,
 };
 
@@ -30,13 +31,6 @@ async fn post_notes(user: &TestUser, ids: &[&str]) {
     for id in ids {
         post_note(user, id, "buy milk").await.expect_status(202);
     }
-}
-
-async fn expire_leases(app: &TestApp) {
-    sqlx::query("UPDATE captures SET lease_expires_at = now() WHERE status = 'processing'")
-        .execute(&app.pool)
-        .await
-        .unwrap();
 }
 
 #[tokio::test]
@@ -96,11 +90,28 @@ async fn an_expired_lease_is_retried_and_finishes_once() {
     post_notes(&user, &["note"]).await;
     service.wait_for_requests(1).await;
 
-    expire_leases(&app).await;
+    expire_leases(&app.pool).await;
 
     assert_eq!(wait_for_capture(&user, "note").await["status"], "done");
     assert_eq!(count_tasks(&user).await, 1);
     assert_eq!(get_used_count(&user, "captures").await, 1);
+}
+
+#[tokio::test]
+async fn a_lease_is_renewed_while_the_model_works() {
+    let (_service, app, user) = spawn_with_first_responses(1, build_hung_response()).await;
+    post_notes(&user, &["note"]).await;
+    let get_lease = async || -> (i32, UtcTimestamp) {
+        let query = sqlx::query_as("SELECT lease_count, lease_expires_at FROM captures");
+        query.fetch_one(&app.pool).await.unwrap()
+    };
+    let first_lease = get_lease().await;
+
+    let (lease_count, expires_at) =
+        wait_until(async || Some(get_lease().await).filter(|lease| *lease != first_lease)).await;
+
+    assert_eq!(lease_count, 1);
+    assert!(expires_at > first_lease.1);
 }
 
 #[tokio::test]
@@ -128,7 +139,7 @@ async fn the_third_expired_lease_fails_the_capture() {
 
     for request_count in 1..=3 {
         service.wait_for_requests(request_count).await;
-        expire_leases(&app).await;
+        expire_leases(&app.pool).await;
     }
 
     let capture = wait_for_capture(&user, "note").await;

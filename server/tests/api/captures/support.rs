@@ -7,6 +7,7 @@ use reqwest::{
     multipart::{Form, Part},
 };
 use serde_json::{Value, json};
+use sqlx::PgPool;
 use wiremock::ResponseTemplate;
 
 use crate::{
@@ -113,4 +114,15 @@ pub async fn assert_failed_uncounted(user: &TestUser, capture: &Value, expected_
     assert_eq!(capture["error"], expected_error);
     assert_eq!(count_tasks(user).await, 0);
     assert_eq!(get_used_count(user, "captures").await, 0);
+}
+
+/// Skips locked rows, since waiting for one without its user's lock could deadlock.
+pub async fn expire_leases(pool: &PgPool) {
+    sqlx::query(
+        "UPDATE captures SET lease_expires_at = now() WHERE (user_id, id) IN (
+             SELECT user_id, id FROM captures WHERE status = 'processing' FOR UPDATE SKIP LOCKED)",
+    )
+    .execute(pool)
+    .await
+    .unwrap();
 }

@@ -4,7 +4,7 @@ use futures_util::future::join_all;
 
 use super::{EMAIL, IdentityFixture, PROVIDERS, build_claims, build_claims_with, build_request};
 use crate::{
-    key_pairs::RSA_KEY,
+    support::key_pairs::RSA_KEY,
     support::{PASSWORD, build_credentials},
 };
 

@@ -9,7 +9,7 @@ use super::{
     APPLE_ISSUER, BUNDLE_ID, IdentityFixture, NONCE, build_claims, build_claims_with,
     build_exchange_body, build_request, expect_refusal,
 };
-use crate::key_pairs::{EC_KEY, RSA_KEY};
+use crate::support::key_pairs::{EC_KEY, RSA_KEY};
 
 async fn get_posted_form(fixture: &IdentityFixture, route: &str) -> HashMap<String, String> {
     let request = &fixture.list_requests(route).await[0];

@@ -10,14 +10,15 @@ use sha2::{Digest, Sha256};
 use wiremock::{Mock, MockServer, Request, ResponseTemplate, matchers::path};
 
 use crate::{
-    key_pairs::{EC_KEY, KEY_ID, RSA_KEY},
-    support::{TIMEZONE, TestApp, TestResponse, TestUser},
+    support::key_pairs::RSA_KEY,
+    support::{
+        GOOGLE_CLIENT_ID, TIMEZONE, TestApp, TestResponse, TestUser, list_service_variables,
+    },
 };
 
 const PROVIDERS: [&str; 2] = ["apple", "google"];
 const APPLE_ISSUER: &str = "https://appleid.apple.com";
 const BUNDLE_ID: &str = "app.voicedo.planner";
-const GOOGLE_CLIENT_ID: &str = "test-client";
 const NONCE: &str = "test-nonce";
 const EMAIL: &str = "user@example.com";
 
@@ -41,15 +42,7 @@ impl IdentityFixture {
                 .mount(&provider_server)
                 .await;
         }
-        let app = TestApp::spawn_with(&[
-            ("APPLE_SIGN_IN_PRIVATE_KEY", &EC_KEY.private_key_pem),
-            ("APPLE_SIGN_IN_KEY_ID", KEY_ID),
-            ("APPLE_TEAM_ID", "test-team"),
-            ("APPLE_SIGN_IN_BASE_URL", &url),
-            ("GOOGLE_CLIENT_ID", GOOGLE_CLIENT_ID),
-            ("GOOGLE_JWKS_URL", &format!("{url}/auth/keys")),
-        ])
-        .await;
+        let app = TestApp::spawn_with_owned(list_service_variables(&url)).await;
         Self {
             app,
             provider_server,

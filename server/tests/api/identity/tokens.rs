@@ -10,8 +10,8 @@ use super::{
     IdentityFixture, PROVIDERS, build_claims, build_claims_with, build_request, expect_refusal,
 };
 use crate::{
-    key_pairs::{KEY_ID, KeyPair, RSA_KEY, build_header},
     support::TestApp,
+    support::key_pairs::{KEY_ID, KeyPair, RSA_KEY, build_header},
 };
 
 /// Asserts that both providers refuse the token that `build_token` makes of their valid claims.

@@ -131,3 +131,18 @@ async fn today_is_the_date_in_the_requested_time_zone() {
 
     assert_eq!(plan["blocks"][0]["start"], "2027-01-12T06:30:00.000Z");
 }
+
+#[tokio::test]
+async fn a_window_that_ends_after_the_last_supported_year_is_refused() {
+    let (_app, user) = spawn_with_tasks(&[json!({ "id": "a" })]).await;
+    let overrides = json!({
+        "date": "2999-12-31",
+        "timezone": "Pacific/Honolulu",
+        "windowStart": "20:00",
+        "windowEnd": "22:00",
+    });
+
+    request_plan(&user, overrides)
+        .await
+        .expect_error(400, "invalid_request");
+}

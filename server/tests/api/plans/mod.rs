@@ -8,6 +8,7 @@ mod purge;
 mod quota;
 mod ranking;
 mod replacement;
+mod retries;
 
 use serde_json::{Value, json};
 
@@ -50,8 +51,8 @@ pub async fn update_task(user: &TestUser, fields: Value) {
     .await;
 }
 
-/// Requests a plan for 09:00 to 12:00 UTC on `DATE`, with the fields of `overrides`.
-async fn request_plan(user: &TestUser, overrides: Value) -> TestResponse {
+/// Returns a request for 09:00 to 12:00 UTC on `DATE`, with the fields of `overrides`.
+pub fn build_plan_request(overrides: Value) -> Value {
     let defaults = json!({
         "id": nanoid::nanoid!(),
         "date": DATE,
@@ -61,8 +62,11 @@ async fn request_plan(user: &TestUser, overrides: Value) -> TestResponse {
         "requestedAt": REQUESTED_AT,
         "busyIntervals": [],
     });
-    user.post("/plans", &merge_fields(defaults, &overrides))
-        .await
+    merge_fields(defaults, &overrides)
+}
+
+async fn request_plan(user: &TestUser, overrides: Value) -> TestResponse {
+    user.post("/plans", &build_plan_request(overrides)).await
 }
 
 pub async fn generate_plan(user: &TestUser, overrides: Value) -> Value {

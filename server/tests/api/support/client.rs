@@ -3,8 +3,10 @@
 use std::ops::Deref;
 
 use reqwest::{Method, RequestBuilder, header::HeaderMap};
-use serde_json::Value;
+use serde_json::{Value, json};
 use uuid::Uuid;
+
+use super::{PASSWORD, build_credentials};
 
 #[derive(Clone)]
 pub struct TestClient {
@@ -33,6 +35,21 @@ impl TestClient {
             token: Some(token.to_owned()),
             ..self.clone()
         }
+    }
+
+    /// Creates a free account in `TIMEZONE`, without AI consent.
+    pub async fn sign_up(&self) -> TestUser {
+        let credentials = build_credentials(&format!("{}@example.com", Uuid::new_v4()), PASSWORD);
+        let response = self.post("/auth/signup", &credentials).await;
+        TestUser::from_sign_in(self, &response.expect_status(200))
+    }
+
+    pub async fn sign_up_with_consent(&self) -> TestUser {
+        let user = self.sign_up().await;
+        user.patch("/account", &json!({ "aiConsent": true }))
+            .await
+            .expect_status(200);
+        user
     }
 
     /// Starts a request to finish with `TestResponse::receive`.
@@ -117,11 +134,11 @@ pub struct TestUser {
 }
 
 impl TestUser {
-    /// Returns a client that sends this user's token to another replica.
-    pub fn connect_to(&self, replica: &super::TestApp) -> TestClient {
+    /// Returns a client that sends this user's token to another server.
+    pub fn connect_to(&self, server: &TestClient) -> TestClient {
         TestClient {
             token: self.token.clone(),
-            ..replica.client.clone()
+            ..server.clone()
         }
     }
 

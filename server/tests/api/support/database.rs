@@ -1,6 +1,6 @@
 //! A database that exists for the duration of one test.
 
-use sqlx::{AssertSqlSafe, Connection, PgConnection};
+use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
 use url::Url;
 use uuid::Uuid;
 
@@ -16,6 +16,10 @@ impl TestDatabase {
         let mut url = get_admin_url();
         url.set_path(&name);
         Self { url, name }
+    }
+
+    pub async fn connect_pool(&self) -> PgPool {
+        PgPool::connect(self.url.as_str()).await.unwrap()
     }
 
     /// Returns the variables that start a server on this database and on a free port.

@@ -2,7 +2,10 @@
 
 mod client;
 mod database;
+pub mod key_pairs;
+mod process;
 mod records;
+mod services;
 mod socket;
 
 use std::{sync::Arc, time::Duration};
@@ -10,12 +13,13 @@ use std::{sync::Arc, time::Duration};
 use actix_web::web::Data;
 pub use client::{TestClient, TestResponse, TestUser};
 pub use database::TestDatabase;
+pub use process::ServerProcess;
 pub use records::{build_focus_session, build_habit, build_habit_check, build_task};
 use serde_json::{Value, json};
+pub use services::{GOOGLE_CLIENT_ID, SANDBOX_ACCOUNT_ID, list_service_variables};
 pub use socket::TestSocket;
 use sqlx::PgPool;
 use tokio::{sync::oneshot, task::JoinHandle};
-use uuid::Uuid;
 use voice_do_server::{
     app::{AppState, Application},
     config::Environment,
@@ -43,9 +47,23 @@ impl TestApp {
 
     /// Starts a server with `variables` added to the required ones.
     pub async fn spawn_with(variables: &[(&str, &str)]) -> Self {
+        Self::spawn_with_owned(
+            variables
+                .iter()
+                .map(|&(name, value)| (name, value.to_owned())),
+        )
+        .await
+    }
+
+    pub async fn spawn_with_owned(variables: impl IntoIterator<Item = (&str, String)>) -> Self {
         let database = TestDatabase::create().await;
-        let default_variables = database.list_server_variables();
-        let environment = default_variables.iter().chain(variables).copied().collect();
+        let default_variables = database
+            .list_server_variables()
+            .map(|(name, value)| (name.to_owned(), value.to_owned()));
+        let variables = variables
+            .into_iter()
+            .map(|(name, value)| (name.to_owned(), value));
+        let environment = default_variables.into_iter().chain(variables).collect();
         Self::start(environment, Arc::new(database)).await
     }
 
@@ -77,24 +95,12 @@ impl TestApp {
         self.server_task.await.unwrap().unwrap();
     }
 
-    /// Creates a free account in `TIMEZONE`, without AI consent.
     pub async fn sign_up(&self) -> TestUser {
-        let email = format!("{}@example.com", Uuid::new_v4());
-        let response = self
-            .client
-            .post("/auth/signup", &build_credentials(&email, PASSWORD))
-            .await;
-        TestUser::from_sign_in(&self.client, &response.expect_status(200))
+        self.client.sign_up().await
     }
 
     pub async fn sign_up_with_consent(&self) -> TestUser {
-        let user = self.sign_up().await;
-        sqlx::query("UPDATE users SET ai_consent_at = now() WHERE id = $1")
-            .bind(user.id)
-            .execute(&self.pool)
-            .await
-            .unwrap();
-        user
+        self.client.sign_up_with_consent().await
     }
 
     pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {

@@ -2,7 +2,7 @@
 
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
-use tokio::net::TcpStream;
+use tokio::{io::AsyncReadExt, net::TcpStream, time::timeout};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async, tungstenite::Message};
 
 use super::{TestClient, WAIT_TIMEOUT};
@@ -44,13 +44,26 @@ impl TestSocket {
         }
     }
 
+    /// Reads from the TCP stream, so no ping is answered. The last two bytes are the close code.
+    pub async fn receive_close_code_without_pongs(&mut self) -> u16 {
+        let mut bytes = Vec::new();
+        let reading = self.0.get_mut().read_to_end(&mut bytes);
+        timeout(WAIT_TIMEOUT, reading).await.unwrap().unwrap();
+        u16::from_be_bytes(*bytes.last_chunk().unwrap())
+    }
+
+    /// Returns the next message, which can be a ping.
+    pub async fn receive_frame(&mut self) -> Message {
+        let message = timeout(WAIT_TIMEOUT, self.0.next()).await;
+        message
+            .expect("no message before WAIT_TIMEOUT")
+            .unwrap()
+            .unwrap()
+    }
+
     async fn receive_message(&mut self) -> Message {
         loop {
-            let message = tokio::time::timeout(WAIT_TIMEOUT, self.0.next()).await;
-            let message = message
-                .expect("no message before WAIT_TIMEOUT")
-                .unwrap()
-                .unwrap();
+            let message = self.receive_frame().await;
             if !message.is_ping() {
                 return message;
             }

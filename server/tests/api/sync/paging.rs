@@ -73,7 +73,7 @@ async fn cursor_skips_no_record_of_concurrent_writers_on_two_replicas() {
     let app = TestApp::spawn().await;
     let replica = app.spawn_replica().await;
     let user = app.sign_up().await;
-    let clients = [(*user).clone(), user.connect_to(&replica)];
+    let clients = [(*user).clone(), user.connect_to(&replica.client)];
     let mut writers = JoinSet::new();
     let mut expected_ids = HashSet::new();
     for writer_index in 0..WRITER_COUNT {

@@ -3,6 +3,7 @@
 use serde_json::json;
 use voice_do_server::{
     accounts::lock_user,
+    types::RecordId,
     usage::{self, Action},
 };
 
@@ -21,6 +22,7 @@ async fn reserve_all_runs(app: &TestApp, user: &TestUser, now: &str) -> Vec<usag
             &mut transaction,
             &user,
             Action::Research,
+            &RecordId::generate(),
             now.parse().unwrap(),
         )
         .await
