@@ -27,5 +27,5 @@ export function AppearanceRow() {
 }
 
 const styles = StyleSheet.create({
-  choices: { paddingLeft: 48, paddingRight: 14, paddingBottom: 14 },
+  choices: { paddingHorizontal: 14, paddingBottom: 14 },
 });
