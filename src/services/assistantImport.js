@@ -1,4 +1,5 @@
-import { deleteNotes, importNotes, replyToNote, selectIsReplyDue } from '../store/assistantNotes';
+import { deleteAllNotes, importNotes } from '../store/assistantNotes';
+import { replyToNote, selectIsReplyDue } from '../store/assistantReplies';
 import { userDataCleared } from '../store/rootActions';
 import { selectIsSignedIn, selectUser } from '../store/session';
 import { createRetryingJob } from './backoff';
@@ -28,7 +29,7 @@ export function startAssistantImport({ store, adapters: { assistantQueue, lifecy
   const job = createRetryingJob(async () => {
     const notes = await assistantQueue.listNotes();
     if (isPurgeDue) {
-      await store.dispatch(deleteNotes(notes));
+      await store.dispatch(deleteAllNotes());
       isPurgeDue = false;
       return;
     }

@@ -1,60 +1,31 @@
-import { UNFINISHED_REPLY, describeAddedTasks } from '../domain/assistantReply';
-import { getLocalNow } from '../domain/dates';
-import { createFormatters } from '../domain/formatters';
 import { removeInvalidCharacters } from '../utils/removeInvalidCharacters';
-import { reconcileAlerts } from './alertReconciliation';
-import { selectReminderProblems } from './alerts';
-import { captureQueued, isCaptureUnfinished, selectCapture } from './captures';
-import { selectIsSignedIn } from './session';
-import { saveState } from './storage';
-import { selectIsOnline } from './sync';
-import { selectTask } from './tasks';
+import { captureQueued } from './captures';
+import { accessStorage, saveState } from './storage';
 
-export const deleteNotes =
-  notes =>
-  (dispatch, getState, { adapters: { assistantQueue } }) =>
-    Promise.all(notes.map(note => assistantQueue.deleteNote(note.id)));
+const deleteNotes = (assistantQueue, notes) =>
+  Promise.all(notes.map(note => assistantQueue.deleteNote(note.id)));
 
 /**
  * Queues each note as a capture with the note's id, so importing a note again adds nothing.
  * A note is deleted only after its capture is on disk.
  */
-export const importNotes = notes => async dispatch => {
-  for (const { id, text, capturedAt, timezone } of notes) {
-    dispatch(captureQueued({ id, text: removeInvalidCharacters(text), capturedAt, timezone }));
-  }
-  await dispatch(saveState());
-  await dispatch(deleteNotes(notes));
-};
-
-/** Returns whether the capture of noteId has a result, or cannot get one at present. */
-export function selectIsReplyDue(state, noteId) {
-  const capture = selectCapture(state, noteId);
-  return (
-    !capture || !isCaptureUnfinished(capture) || !selectIsSignedIn(state) || !selectIsOnline(state)
-  );
-}
-
-function describeCapture(state, capture, { clock, device }) {
-  const tasks = capture.taskIds.map(taskId => selectTask(state, taskId)).filter(Boolean);
-  const formatters = createFormatters(device.getLocale(), device.uses24HourClock());
-  const summary = describeAddedTasks(tasks, getLocalNow(clock).date, formatters);
-  const [problem] = tasks.flatMap(({ reminder, dueDate, dueTime }) =>
-    selectReminderProblems(state, { reminder, date: dueDate, time: dueTime }, clock),
-  );
-  return problem ? `${summary} ${problem.message}` : summary;
-}
+export const importNotes =
+  notes =>
+  async (dispatch, getState, { adapters: { assistantQueue } }) => {
+    for (const { id, text, capturedAt, timezone } of notes) {
+      dispatch(captureQueued({ id, text: removeInvalidCharacters(text), capturedAt, timezone }));
+    }
+    await dispatch(saveState());
+    await deleteNotes(assistantQueue, notes);
+  };
 
 /**
- * Gives the assistant its spoken reply. iOS suspends the app after the reply, so the alerts are
- * reconciled first. That includes the notification about an unfinished capture.
+ * Notes carry no user id, so this must succeed before their owner's data is cleared: a note that
+ * outlived that data would be imported by the next account.
  */
-export const replyToNote =
-  noteId =>
-  async (dispatch, getState, { adapters }) => {
-    const capture = selectCapture(getState(), noteId);
-    const [reconciliation] = await Promise.allSettled([dispatch(reconcileAlerts())]);
-    const isFinished = capture?.status === 'done' && reconciliation.status === 'fulfilled';
-    const reply = isFinished ? describeCapture(getState(), capture, adapters) : UNFINISHED_REPLY;
-    adapters.assistantQueue.sendReply(noteId, reply);
-  };
+export const deleteAllNotes =
+  () =>
+  (dispatch, getState, { adapters: { assistantQueue } }) =>
+    dispatch(
+      accessStorage(async () => deleteNotes(assistantQueue, await assistantQueue.listNotes())),
+    );

@@ -107,13 +107,13 @@ export const refreshResearch =
     }
   };
 
-/** Runs research, unless the task has a run in progress. Resolves to the error code, or null. */
+/** Runs research, unless the task has a run in progress. A failure is stored, and rejects too. */
 export const researchTask =
   taskId =>
   async (dispatch, getState, { api, adapters: { clock } }) => {
     const research = selectResearch(getState(), taskId);
     if (isResearchRunning(research)) {
-      return null;
+      return;
     }
     const id = research.request?.id ?? nanoid();
     dispatch(requestStarted({ taskId, id, now: clock.now() }));
@@ -125,8 +125,9 @@ export const researchTask =
       dispatch(runsReceived({ taskId, runs: [run], now: clock.now() }));
     } catch (error) {
       dispatch(requestFailed({ taskId, id, error: serializeError(error) }));
+      throw error;
+    } finally {
+      // If this fails, the usage service refreshes the count when the connection is back.
+      await Promise.allSettled([dispatch(refreshUsage())]);
     }
-    // If this fails, the usage service refreshes the count when the connection is back.
-    await Promise.allSettled([dispatch(refreshUsage())]);
-    return selectResearch(getState(), taskId).request?.error?.code ?? null;
   };

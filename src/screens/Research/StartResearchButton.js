@@ -1,11 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useAiAction } from '../../hooks/useAiAction';
+import { researchTask } from '../../store/research';
 import { selectIsOnline } from '../../store/sync';
-import { useStartResearch } from './useStartResearch';
 
 function getButtonProps({ runs, isRunning, error }) {
   if (isRunning) {
@@ -30,8 +31,10 @@ function describeCost(remainingCount) {
 
 /** The only control that spends a research run, with what it costs. research is from useResearch. */
 export function StartResearchButton({ taskId, research }) {
+  const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const startResearch = useStartResearch(taskId);
+  // The store holds the progress and the error, because a run outlives this screen.
+  const { run: startResearch } = useAiAction('research', () => dispatch(researchTask(taskId)));
 
   return (
     <View style={styles.container}>
