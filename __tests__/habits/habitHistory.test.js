@@ -25,7 +25,7 @@ test('days without an occurrence do not end the streak', () => {
   expect(computeHistory([1, 4, 8], { frequency: 'weekly', weekdays: [1, 5] }).streak).toBe(3);
 });
 
-test('late checks count once, for the occurrence before them', () => {
+test('late checks count once, for the nearest occurrence', () => {
   expect(computeHistory([5, 6], { frequency: 'weekly', weekdays: [1, 5] }).results).toEqual([
     { date: '2027-01-01', isDone: false },
     { date: '2027-01-04', isDone: true },
@@ -33,8 +33,23 @@ test('late checks count once, for the occurrence before them', () => {
   ]);
 });
 
-test('moving a weekly habit from Saturday to Friday keeps its streak', () => {
-  expect(computeHistory([2, 9], { frequency: 'weekly', weekdays: [5] }).streak).toBe(2);
+test('an early check counts for the occurrence after it', () => {
+  const fields = { frequency: 'monthly', monthDay: 8 };
+
+  expect(computeHistory([6], fields).results).toEqual([{ date: '2027-01-08', isDone: true }]);
+});
+
+test('an early check leaves the occurrence of today open', () => {
+  const fields = { frequency: 'monthly', monthDay: 10 };
+
+  expect(computeHistory([9], fields).results).toEqual([{ date: TODAY, isDone: false }]);
+});
+
+test.each([
+  ['Saturday to Friday', [2, 9], { weekdays: [5], startDate: '2027-01-02' }],
+  ['Friday to Saturday', [1, 8], { weekdays: [6], startDate: '2027-01-01' }],
+])('moving a weekly habit from %s keeps its streak', (_, checkedDays, fields) => {
+  expect(computeHistory(checkedDays, { frequency: 'weekly', ...fields }).streak).toBe(2);
 });
 
 test('checks before the start date count', () => {

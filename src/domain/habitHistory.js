@@ -1,22 +1,21 @@
 import { addDays } from './dates';
-import { getNextOccurrence, listOccurrences } from './recurrence';
+import { getNearestScheduledDate, getNextOccurrence, listOccurrences } from './recurrence';
 
 /**
  * Returns `{ date, isDone }` for each occurrence through today, beginning no later than the first
- * check. A check counts for the latest occurrence on or before its date, so an occurrence can be
- * done late, and moving a habit to another day keeps its streak.
+ * checked one. A check counts for the nearest occurrence, so one can be done early or late, and
+ * moving a habit by a few days keeps its streak. Today's needs its own check, like its checkbox.
  */
 function listResults(habit, checkedDates, today) {
-  const startDate = checkedDates[0] < habit.startDate ? checkedDates[0] : habit.startDate;
-  const dates = listOccurrences({ ...habit, startDate }, startDate, today);
-  const tomorrow = addDays(today, 1);
-  let checkIndex = 0;
-  return dates.map((date, index) => {
-    while (checkedDates[checkIndex] < date) {
-      checkIndex += 1;
-    }
-    return { date, isDone: checkedDates[checkIndex] < (dates[index + 1] ?? tomorrow) };
-  });
+  const doneDates = checkedDates
+    .filter(date => date <= today)
+    .map(date => getNearestScheduledDate(habit, date));
+  const doneDateSet = new Set(doneDates);
+  const startDate = doneDates[0] < habit.startDate ? doneDates[0] : habit.startDate;
+  return listOccurrences({ ...habit, startDate }, startDate, today).map(date => ({
+    date,
+    isDone: date === today ? checkedDates.includes(today) : doneDateSet.has(date),
+  }));
 }
 
 /**

@@ -12,6 +12,9 @@ function formatDay(day) {
   )}`;
 }
 
+const createScheduleError = habit =>
+  new Error(`habit (${habit.id}) has no occurrence within ${MAX_INTERVAL_DAYS} days`);
+
 function getFirstInstant(habit, date) {
   return toUtcMidnight(date > habit.startDate ? date : habit.startDate);
 }
@@ -58,7 +61,21 @@ export function getNextOccurrence(habit, date) {
     }
     day.setUTCDate(day.getUTCDate() + 1);
   }
-  throw new Error(`habit (${habit.id}) has no occurrence within ${MAX_INTERVAL_DAYS} days`);
+  throw createScheduleError(habit);
+}
+
+/** Returns the scheduled date nearest to date, the earlier one of a tie, whatever the startDate. */
+export function getNearestScheduledDate(habit, date) {
+  const instant = toUtcMidnight(date);
+  for (let dayCount = 0; dayCount <= MAX_INTERVAL_DAYS; dayCount += 1) {
+    for (const direction of [-1, 1]) {
+      const day = new Date(instant + direction * dayCount * DAY_MS);
+      if (isScheduledDay(habit, day)) {
+        return formatDay(day);
+      }
+    }
+  }
+  throw createScheduleError(habit);
 }
 
 /** Returns `{ today, later }`: the habits that occur today, and the others by next occurrence. */
