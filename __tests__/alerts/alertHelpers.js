@@ -1,4 +1,5 @@
 import { captureQueued } from '../../src/store/captures';
+import { createTask } from '../../src/store/tasks';
 import { buildHabit, buildTask } from '../support/builders';
 import { flushPromises } from '../support/createTestRuntime';
 
@@ -27,6 +28,9 @@ export async function applyChange(change) {
   await change();
   await flushPromises();
 }
+
+export const addTask = (app, fields) =>
+  applyChange(() => app.dispatch(createTask(buildAlarmTask(fields))));
 
 export const queueNote = (app, id = 'capture-1') =>
   applyChange(() =>

@@ -128,6 +128,16 @@ describe('time zones', () => {
     expect(listLocalTimes(app.notifier, 'Europe/Lisbon')).toEqual(Array(14).fill('08:00'));
   });
 
+  test('an open task rings at its time again if a flight west repeats that time', async () => {
+    const app = await createTestRuntime({ tasks: [buildAlarmTask({ dueTime: '11:00' })] });
+    app.clock.setNow('2027-01-10T11:00:00-05:00');
+    app.notifier.fireDueAlerts();
+
+    await applyChange(() => app.clock.setTimezone('America/Los_Angeles'));
+
+    expect(listLocalTimes(app.notifier, 'America/Los_Angeles')).toEqual(['11:00']);
+  });
+
   test('a reminder that a time zone change moves into the past is reported as missed', async () => {
     const app = await createTestRuntime({ tasks: [buildAlarmTask({ dueTime: '12:00' })] });
 

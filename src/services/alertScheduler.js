@@ -34,12 +34,16 @@ export function startAlertScheduler({ store, adapters: { backgroundTask, clock, 
   );
   const intervalId = setInterval(job.requestRun, TOP_UP_INTERVAL_MS);
 
+  // A run that began in the foreground has no background time, so this one waits behind it. Its
+  // failure is stored in the state, and the job's next run retries.
+  const finishInBackground = () => backgroundTask.run(() => Promise.allSettled([reconcile()]));
+
   job.requestRun();
   return combineStops([
     job.stop,
     () => clearInterval(intervalId),
     clock.subscribe(job.restart),
-    lifecycle.subscribe(job.restart),
+    lifecycle.subscribe(isForeground => (isForeground ? job.restart() : finishInBackground())),
     subscribeToAction(store, userDataCleared, job.restart),
     ...INPUT_SELECTORS.map(selector => subscribeToSelector(store, selector, job.restart)),
   ]);

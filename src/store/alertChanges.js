@@ -101,16 +101,11 @@ export function selectAlertChanges(state, { osIds, maxAlertCount, now, timezone 
     }
   }
 
-  const staleAlerts = scheduledAlerts.filter(({ osId }) => !keptOsIds.has(osId));
-  // Android hides its alarms while their permission is revoked, and sets them again when it returns.
-  const unlistedOsIds = staleAlerts
-    .filter(({ osId, fireAt }) => !pendingOsIds.has(osId) && Date.parse(fireAt) > now)
-    .map(({ osId }) => osId);
   return {
     expectedAlerts,
     missingAlerts,
     refusedAlarms,
-    staleAlerts,
-    staleOsIds: [...osIds.filter(osId => !keptOsIds.has(osId)), ...unlistedOsIds],
+    staleAlerts: scheduledAlerts.filter(({ osId }) => !keptOsIds.has(osId)),
+    staleOsIds: osIds.filter(osId => !keptOsIds.has(osId)),
   };
 }

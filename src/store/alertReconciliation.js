@@ -50,7 +50,7 @@ const scheduleMissingAlerts =
     const scheduledAlerts = [];
     const scheduleSteps = missingAlerts.map(alert => async () => {
       const scheduledAlert =
-        !selectIsPurgeDue(getState()) && (await scheduleAlert(alert, adapters));
+        !selectIsPurgeDue(getState()) && (await dispatch(scheduleAlert(alert)));
       if (scheduledAlert) {
         scheduledAlerts.push(scheduledAlert);
       }

@@ -1,5 +1,6 @@
 import { ALERT_PROBLEMS } from '../domain/alertProblems';
 import { ALERT_VERSION } from './alerts';
+import { selectAlertPermission } from './permissions';
 
 const buildScheduledAlert = (alert, osId, isRefused = false) => ({
   ...alert,
@@ -21,20 +22,27 @@ async function scheduleWithFallback(alert, notifier) {
 }
 
 /**
- * Schedules alert, as a time-sensitive notification if the OS refuses it as an alarm.
- * Resolves to its ScheduledAlert, or to null if its time came meanwhile and it was shown instead.
+ * Schedules alert, as a time-sensitive notification if the OS refuses it as an alarm. Resolves to
+ * its ScheduledAlert, or to null if it needs a missing permission, which has its own warning, or if
+ * its time came meanwhile and it was shown instead.
  */
-export async function scheduleAlert(alert, { notifier, clock }) {
-  try {
-    return await scheduleWithFallback(alert, notifier);
-  } catch (error) {
-    if (Date.parse(alert.fireAt) > clock.now()) {
-      throw error;
+export const scheduleAlert =
+  alert =>
+  async (dispatch, getState, { adapters: { notifier, clock } }) => {
+    try {
+      return await scheduleWithFallback(alert, notifier);
+    } catch (error) {
+      const canNotify = selectAlertPermission(getState()).notifications === 'granted';
+      if (alert.kind !== 'alarm' && !canNotify) {
+        return null;
+      }
+      if (Date.parse(alert.fireAt) > clock.now()) {
+        throw error;
+      }
+      await notifier.showNotification(alert);
+      return null;
     }
-    await notifier.showNotification(alert);
-    return null;
-  }
-}
+  };
 
 /** Resolves to the ScheduledAlert of refusedAlarm as a real alarm, or to null if it is refused again. */
 export function retryAlarm(refusedAlarm, notifier) {
