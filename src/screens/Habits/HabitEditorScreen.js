@@ -7,8 +7,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { useShowToast } from '../../context/ToastContext';
 import { buildFormValues, buildFormValuesFromTask } from '../../domain/habitForm';
 import { useToday } from '../../hooks/useClock';
+import { convertTaskToHabit, undoTaskConversion } from '../../store/habitConversion';
 import { createHabit, selectHabit, updateHabit } from '../../store/habits';
-import { selectTask, setTasksDeleted } from '../../store/tasks';
+import { selectTask } from '../../store/tasks';
 import { HabitForm } from './HabitForm';
 
 /** Edits the habit of params.habitId, converts the task of params.taskId, or adds a habit. */
@@ -43,15 +44,10 @@ function TaskConversionForm({ task, today, navigation }) {
   const [shouldDeleteTask, setShouldDeleteTask] = useState(task.status === 'open' && !task.notes);
 
   function convertTask(fields) {
-    const habit = dispatch(createHabit(fields));
-    const deletedTaskIds = shouldDeleteTask ? [task.id] : [];
-    dispatch(setTasksDeleted(deletedTaskIds, true));
+    const conversion = dispatch(convertTaskToHabit(task, fields, { shouldDeleteTask }));
     showToast({
       message: shouldDeleteTask ? 'Habit added, task deleted' : 'Habit added',
-      onUndo() {
-        dispatch(updateHabit(habit.id, { deleted: true }));
-        dispatch(setTasksDeleted(deletedTaskIds, false));
-      },
+      onUndo: () => dispatch(undoTaskConversion(conversion)),
     });
   }
 
