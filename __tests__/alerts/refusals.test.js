@@ -1,7 +1,7 @@
 import { ALERT_PROBLEMS } from '../../src/domain/alertProblems';
 import { reconcileAlerts } from '../../src/store/alertReconciliation';
 import { selectAlertProblem } from '../../src/store/alerts';
-import { setTaskDone } from '../../src/store/tasks';
+import { setTaskDone, updateTask } from '../../src/store/tasks';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { addTask, applyChange, buildAlarmTask } from './alertHelpers';
 
@@ -39,6 +39,17 @@ describe('a refusal by the OS', () => {
 
     expect(app.notifier.listAlerts()).toMatchObject([{ kind: 'alarm' }]);
     expect(app.select(selectAlertProblem)).toBeNull();
+  });
+
+  test('does not pass to a sooner alarm when that is renamed', async () => {
+    const app = await createRefusedAlarm();
+
+    await applyChange(() => app.dispatch(updateTask(app.firstTask.id, { title: 'Yoga' })));
+
+    expect(app.notifier.listAlerts()).toMatchObject([
+      { title: 'Yoga', kind: 'alarm' },
+      { kind: 'timeSensitive' },
+    ]);
   });
 
   test('of every kind of alert rejects, and is reported as a problem', async () => {

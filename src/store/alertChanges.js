@@ -61,7 +61,8 @@ function isUpToDate(scheduledAlert, expectedAlert) {
 
 /**
  * Compares the expected alerts with the ScheduledAlert records and with osIds, which the OS holds.
- * An alert that changed is both stale and missing.
+ * An alert that changed is both stale and missing. missingAlerts is soonest first, and includes the
+ * record of each refused alarm, so that the soonest alarms get any slots that the OS has free.
  */
 export function selectAlertChanges(state, { osIds, maxAlertCount, now, timezone }) {
   const pendingOsIds = new Set(osIds);
@@ -85,7 +86,6 @@ export function selectAlertChanges(state, { osIds, maxAlertCount, now, timezone 
 
   const keptOsIds = new Set(protectedOsIds);
   const missingAlerts = [];
-  const refusedAlarms = [];
   for (const expectedAlert of expectedAlerts) {
     const pendingAlert = pendingAlertsById.get(expectedAlert.id);
     // A delayed alert cannot be scheduled again, so it is kept even if it is out of date.
@@ -94,7 +94,7 @@ export function selectAlertChanges(state, { osIds, maxAlertCount, now, timezone 
     } else if (pendingAlert && isUpToDate(pendingAlert, expectedAlert)) {
       keptOsIds.add(pendingAlert.osId);
       if (pendingAlert.isRefused) {
-        refusedAlarms.push(pendingAlert);
+        missingAlerts.push(pendingAlert);
       }
     } else {
       missingAlerts.push(expectedAlert);
@@ -104,7 +104,6 @@ export function selectAlertChanges(state, { osIds, maxAlertCount, now, timezone 
   return {
     expectedAlerts,
     missingAlerts,
-    refusedAlarms,
     staleAlerts: scheduledAlerts.filter(({ osId }) => !keptOsIds.has(osId)),
     staleOsIds: osIds.filter(osId => !keptOsIds.has(osId)),
   };

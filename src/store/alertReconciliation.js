@@ -8,7 +8,7 @@ import {
   reconciliationFinished,
   selectIsPurgeDue,
 } from './alerts';
-import { buildRefusalNotification, retryAlarm, scheduleAlert } from './alertScheduling';
+import { buildRefusalNotification, scheduleAlert } from './alertScheduling';
 import {
   listSkippedNotifications,
   selectDoneCaptures,
@@ -71,20 +71,6 @@ const scheduleMissingAlerts =
     await runAllSteps([...scheduleSteps, storeResults]);
   };
 
-/** Turns fallback notifications back into alarms, soonest first, until the OS refuses one again. */
-const retryRefusedAlarms =
-  refusedAlarms =>
-  async (dispatch, getState, { adapters: { notifier } }) => {
-    for (const refusedAlarm of refusedAlarms) {
-      const scheduledAlert = await retryAlarm(refusedAlarm, notifier);
-      if (!scheduledAlert || selectIsPurgeDue(getState())) {
-        return;
-      }
-      dispatch(alertsScheduled([scheduledAlert]));
-      await notifier.cancel(refusedAlarm.osId);
-    }
-  };
-
 /** state and device are those from which the alerts were computed, so no reminder falls between. */
 const reportMissedReminders =
   (state, staleAlerts, device) =>
@@ -118,7 +104,6 @@ const applyAlertChanges =
     await runAllSteps([
       // A replacement can get the osId of the alert that it replaces, so cancelling precedes it.
       () => cancelAlerts(changes.staleOsIds, notifier),
-      () => dispatch(retryRefusedAlarms(changes.refusedAlarms)),
       () => dispatch(scheduleMissingAlerts(changes.missingAlerts)),
       () => dispatch(reportMissedReminders(state, changes.staleAlerts, device)),
     ]);

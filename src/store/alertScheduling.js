@@ -21,14 +21,27 @@ async function scheduleWithFallback(alert, notifier) {
   }
 }
 
+/** Replaces the fallback of refusedAlarm with an alarm. Resolves to null if it is refused again. */
+async function retryAlarm(refusedAlarm, notifier) {
+  const osId = await notifier.schedule(refusedAlarm).catch(() => null);
+  if (osId === null) {
+    return null;
+  }
+  await notifier.cancel(refusedAlarm.osId);
+  return buildScheduledAlert(refusedAlarm, osId);
+}
+
 /**
  * Schedules alert, as a time-sensitive notification if the OS refuses it as an alarm. Resolves to
- * its ScheduledAlert, or to null if it needs a missing permission, which has its own warning, or if
- * its time came meanwhile and it was shown instead.
+ * its new ScheduledAlert. There is none if an alarm is refused again, if a notification lacks its
+ * permission, which has its own warning, or if the time came meanwhile and alert was shown instead.
  */
 export const scheduleAlert =
   alert =>
   async (dispatch, getState, { adapters: { notifier, clock } }) => {
+    if (alert.isRefused) {
+      return retryAlarm(alert, notifier);
+    }
     try {
       return await scheduleWithFallback(alert, notifier);
     } catch (error) {
@@ -43,14 +56,6 @@ export const scheduleAlert =
       return null;
     }
   };
-
-/** Resolves to the ScheduledAlert of refusedAlarm as a real alarm, or to null if it is refused again. */
-export function retryAlarm(refusedAlarm, notifier) {
-  return notifier.schedule(refusedAlarm).then(
-    osId => buildScheduledAlert(refusedAlarm, osId),
-    () => null,
-  );
-}
 
 export const buildRefusalNotification = ({ title, url }) => ({
   id: 'alarm-refused',
