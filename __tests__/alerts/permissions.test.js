@@ -143,6 +143,16 @@ describe('a missing permission', () => {
     ['alarm', { ...ANDROID, notifications: 'denied' }, ['notificationsOff']],
     ['alarm', { ...ANDROID, exactAlarms: 'denied' }, ['exactAlarmsOffForAlarm']],
     ['alarm', { ...ANDROID, fullScreen: 'denied' }, ['fullScreenOff']],
+    [
+      'alarm',
+      { notifications: 'denied', alarms: 'denied' },
+      ['notificationsOff', 'alarmsOffWithoutFallback'],
+    ],
+    [
+      'alarm',
+      { ...ANDROID, notifications: 'denied', exactAlarms: 'denied' },
+      ['notificationsOff', 'exactAlarmsOffWithoutFallback'],
+    ],
     ['notification', { ...IOS, alarms: 'denied' }, []],
     ['notification', { ...IOS, notifications: 'undetermined' }, ['notificationsOff']],
     ['notification', { ...ANDROID, exactAlarms: 'denied' }, ['exactAlarmsOff']],

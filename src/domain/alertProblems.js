@@ -24,6 +24,11 @@ export const ALERT_PROBLEMS = {
     isSevere: true,
     permissionName: 'alarms',
   },
+  alarmsOffWithoutFallback: {
+    message: "Alarms are off, so they can't ring.",
+    isSevere: true,
+    permissionName: 'alarms',
+  },
   alarmsUnsupported: {
     message: `Alarms need iOS 26. You'll get ${FALLBACK_NOTE}`,
     isSevere: false,
@@ -39,8 +44,13 @@ export const ALERT_PROBLEMS = {
     isSevere: true,
     permissionName: 'exactAlarms',
   },
+  exactAlarmsOffWithoutFallback: {
+    message: "“Alarms & reminders” is off, so alarms can't ring.",
+    isSevere: true,
+    permissionName: 'exactAlarms',
+  },
   fullScreenOff: {
-    message: 'Full-screen alerts are off, so alarms ring with a banner instead of a full screen.',
+    message: "Full-screen alerts are off, so alarms can't fill the screen.",
     isSevere: false,
     permissionName: 'fullScreen',
   },
@@ -66,11 +76,13 @@ export const canRingAlarms = ({ alarms, exactAlarms }) =>
 
 /** AlarmKit needs no other permission. On Android, the Stop button is a notification. */
 function listAlarmProblemNames({ notifications, alarms, exactAlarms, fullScreen }) {
+  const hasFallback = !isMissing(notifications);
   return [
     isMissing(notifications) &&
       (alarms === 'granted' ? 'notificationsOffBesideAlarms' : 'notificationsOff'),
-    isMissing(alarms) && 'alarmsOff',
-    isMissing(exactAlarms) && 'exactAlarmsOffForAlarm',
+    isMissing(alarms) && (hasFallback ? 'alarmsOff' : 'alarmsOffWithoutFallback'),
+    isMissing(exactAlarms) &&
+      (hasFallback ? 'exactAlarmsOffForAlarm' : 'exactAlarmsOffWithoutFallback'),
     isMissing(fullScreen) && 'fullScreenOff',
     alarms === 'unavailable' && exactAlarms === 'unavailable' && 'alarmsUnsupported',
   ];
