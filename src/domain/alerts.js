@@ -16,7 +16,7 @@ const RESERVED_ALERT_COUNT = 2;
 /** The OS can deliver an inexact alert up to this long after its fireAt. */
 export const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
-export const TASK_LIST_URL = 'voicedo://tasks';
+const TASK_LIST_URL = 'voicedo://tasks';
 
 const OWNER_CONTENT = {
   task: { body: 'Due now', baseUrl: TASK_LIST_URL },

@@ -7,14 +7,18 @@ import { getNearestScheduledDate, getNextOccurrence, listOccurrences } from './r
  * moving a habit by a few days keeps its streak. Today's needs its own check, like its checkbox.
  */
 function listResults(habit, checkedDates, today) {
-  const doneDates = checkedDates
-    .filter(date => date <= today)
-    .map(date => getNearestScheduledDate(habit, date));
-  const doneDateSet = new Set(doneDates);
-  const startDate = doneDates[0] < habit.startDate ? doneDates[0] : habit.startDate;
-  return listOccurrences({ ...habit, startDate }, startDate, today).map(date => ({
+  const pastChecks = checkedDates.filter(date => date <= today);
+  const firstDoneDate = pastChecks[0] && getNearestScheduledDate(habit, pastChecks[0]);
+  const startDate = firstDoneDate < habit.startDate ? firstDoneDate : habit.startDate;
+  const dates = listOccurrences({ ...habit, startDate }, startDate, today);
+  // Most checks lie on an occurrence, and the lookup spares years of them the date arithmetic.
+  const dateSet = new Set(dates);
+  const doneDates = new Set(
+    pastChecks.map(date => (dateSet.has(date) ? date : getNearestScheduledDate(habit, date))),
+  );
+  return dates.map(date => ({
     date,
-    isDone: date === today ? checkedDates.includes(today) : doneDateSet.has(date),
+    isDone: date === today ? pastChecks.includes(today) : doneDates.has(date),
   }));
 }
 

@@ -15,7 +15,7 @@ export const selectSortedHabits = createRecordsSelector('habits', {
 });
 
 /** The id is derived, so two devices that check the same date write the same record. */
-export const getHabitCheckId = (habitId, date) => `${habitId}_${date}`;
+const getHabitCheckId = (habitId, date) => `${habitId}_${date}`;
 
 export const selectIsHabitChecked = (state, habitId, date) =>
   selectRecord(state, 'habitChecks', getHabitCheckId(habitId, date)) !== null;

@@ -105,6 +105,7 @@ function HabitDetails({ habit, navigation }) {
       <HabitCalendar habit={habit} history={history} today={today} onCheck={checkDate} />
       <Text variant="detail" color="textMuted" align="center">
         Tap a past day to check or uncheck it.
+        {habit.frequency !== 'daily' && ' A check counts for the nearest scheduled day.'}
       </Text>
     </Screen>
   );
