@@ -121,3 +121,29 @@ test('a note that was left at sign-out does not reach the next user', async () =
 
   expect(app.select(selectCaptures)).toEqual([]);
 });
+
+test('a note does not reach the next user when the app is killed during sign-out', async () => {
+  const app = await createBackgroundApp();
+  const deleteNote = jest
+    .spyOn(app.assistantQueue, 'deleteNote')
+    .mockReturnValue(new Promise(() => {}));
+  await dictateNote(app);
+  app.dispatch(signOut());
+  await flushPromises();
+  deleteNote.mockRestore();
+  const relaunchedApp = await app.relaunch();
+
+  await signInTo(relaunchedApp, addOtherAccount(app));
+
+  expect(relaunchedApp.select(selectCaptures)).toEqual([]);
+});
+
+test('the session stays while a note cannot be deleted', async () => {
+  const app = await createBackgroundApp();
+  jest.spyOn(app.assistantQueue, 'deleteNote').mockRejectedValue(DISK_ERROR);
+  await dictateNote(app);
+
+  await expect(app.dispatch(signOut())).rejects.toMatchObject({ code: 'storage' });
+
+  await expect(app.api.getAccount()).resolves.toMatchObject({ id: app.account.user.id });
+});

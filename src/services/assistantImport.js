@@ -1,24 +1,17 @@
-import { deleteAllNotes, importNotes } from '../store/assistantNotes';
+import { importNotes } from '../store/assistantNotes';
 import { replyToNote, selectIsReplyDue } from '../store/assistantReplies';
-import { userDataCleared } from '../store/rootActions';
 import { selectIsSignedIn, selectUser } from '../store/session';
 import { createRetryingJob } from './backoff';
-import {
-  combineStops,
-  subscribeToAction,
-  subscribeToForeground,
-  subscribeToSelector,
-} from './subscriptions';
+import { combineStops, subscribeToForeground, subscribeToSelector } from './subscriptions';
 import { waitUntil } from './waitUntil';
 
 /**
  * Turns the notes that the voice assistant saved into captures, and replies to each once.
  * Notes carry no user id. A note belongs to the owner of the device's data, also during an expired
- * session, and is deleted with that data. Without an owner, it waits for the next sign-in.
+ * session, and is deleted before that data. Without an owner, it waits for the next sign-in.
  */
 export function startAssistantImport({ store, adapters: { assistantQueue, lifecycle } }) {
   const handledNoteIds = new Set();
-  let isPurgeDue = false;
 
   async function replyWhenDue(noteId) {
     handledNoteIds.add(noteId);
@@ -28,11 +21,6 @@ export function startAssistantImport({ store, adapters: { assistantQueue, lifecy
 
   const job = createRetryingJob(async () => {
     const notes = await assistantQueue.listNotes();
-    if (isPurgeDue) {
-      await store.dispatch(deleteAllNotes());
-      isPurgeDue = false;
-      return;
-    }
     if (notes.length > 0 && selectUser(store.getState())) {
       await store.dispatch(importNotes(notes));
     }
@@ -40,17 +28,11 @@ export function startAssistantImport({ store, adapters: { assistantQueue, lifecy
     notes.filter(({ id }) => !handledNoteIds.has(id)).forEach(({ id }) => replyWhenDue(id));
   });
 
-  function purgeNotes() {
-    isPurgeDue = true;
-    job.restart();
-  }
-
   const stop = combineStops([
     job.stop,
     assistantQueue.subscribe(job.restart),
     subscribeToForeground(lifecycle, job.restart),
     subscribeToSelector(store, selectIsSignedIn, job.restart),
-    subscribeToAction(store, userDataCleared, purgeNotes),
   ]);
   job.requestRun();
   return stop;

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { deleteAllNotes } from './assistantNotes';
 import { userDataCleared } from './rootActions';
 import { accessStorage, saveState } from './storage';
 
@@ -31,6 +32,16 @@ export const selectUser = state => state.session.user;
 export const selectIsSessionExpired = state =>
   selectSessionStatus(state) === 'signedOut' && selectUser(state) !== null;
 
+export const selectHasAiConsent = state => Boolean(selectUser(state)?.aiConsentAt);
+
+const clearUserData =
+  () =>
+  async (dispatch, getState, { api }) => {
+    await dispatch(deleteAllNotes());
+    api.setToken(null);
+    dispatch(userDataCleared());
+  };
+
 /** Signs in through api[endpointName]. The data of any other user is cleared. */
 const startSession =
   (endpointName, credentials) =>
@@ -39,8 +50,7 @@ const startSession =
     const { token, user } = await api[endpointName]({ ...credentials, timezone });
     const previousUser = selectUser(getState());
     if (previousUser && previousUser.id !== user.id) {
-      api.setToken(null);
-      dispatch(userDataCleared());
+      await dispatch(clearUserData());
     }
     // Saved first, so that a crash cannot leave this token beside another user's data.
     await dispatch(saveState());
@@ -67,24 +77,23 @@ export const expireSession =
     await Promise.allSettled([adapters.tokenStore.clearToken()]);
   };
 
-const clearDevice =
+/** Removes the token and the data that clearUserData left on disk. */
+const clearStorage =
   () =>
-  async (dispatch, getState, { api, adapters }) => {
-    api.setToken(null);
-    dispatch(userDataCleared());
-    await Promise.all([
+  (dispatch, getState, { adapters }) =>
+    Promise.all([
       dispatch(accessStorage(() => adapters.tokenStore.clearToken())),
       dispatch(saveState()),
     ]);
-  };
 
 /** Clears the device. If the server is unreachable, its session ends by expiry instead. */
 export const signOut =
   () =>
   async (dispatch, getState, { api }) => {
     const token = api.getToken();
+    await dispatch(clearUserData());
     const revocation = Promise.allSettled(token ? [api.revokeToken(token)] : []);
-    await dispatch(clearDevice());
+    await dispatch(clearStorage());
     await revocation;
   };
 
@@ -94,7 +103,8 @@ export const deleteAccount =
     const { id: userId } = selectUser(getState());
     await api.deleteAccount(api.getToken());
     if (selectUser(getState())?.id === userId) {
-      await dispatch(clearDevice());
+      await dispatch(clearUserData());
+      await dispatch(clearStorage());
     }
   };
 

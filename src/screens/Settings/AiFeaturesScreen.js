@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectUser, updateAccount } from '../../store/session';
+import { selectHasAiConsent, updateAccount } from '../../store/session';
 import { describeError } from '../../utils/describeError';
 import { ConsentTerms } from '../Access/ConsentTerms';
 import { FeatureIntro } from './FeatureIntro';
@@ -30,7 +30,7 @@ const REVOKED_CONTENT = {
 
 export function AiFeaturesScreen() {
   const dispatch = useDispatch();
-  const hasConsent = useSelector(state => Boolean(selectUser(state)?.aiConsentAt));
+  const hasConsent = useSelector(selectHasAiConsent);
   const toggle = useAsyncAction(() => dispatch(updateAccount({ aiConsent: !hasConsent })));
   const content = hasConsent ? GRANTED_CONTENT : REVOKED_CONTENT;
 

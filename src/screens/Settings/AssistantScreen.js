@@ -7,7 +7,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useAiAccess } from '../../context/AiAccessContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useShowToast } from '../../context/ToastContext';
-import { selectUser } from '../../store/session';
+import { selectHasAiConsent } from '../../store/session';
 import { ASSISTANT_GUIDES } from './assistantGuides';
 import { FeatureIntro } from './FeatureIntro';
 import { SettingsRow } from './SettingsRow';
@@ -17,7 +17,7 @@ export function AssistantScreen() {
   const { device, sharing } = useAdapters();
   const { showConsent } = useAiAccess();
   const showToast = useShowToast();
-  const hasConsent = useSelector(state => Boolean(selectUser(state)?.aiConsentAt));
+  const hasConsent = useSelector(selectHasAiConsent);
   const { title, message, shortcutsUrl, sections } = ASSISTANT_GUIDES[device.platform];
 
   const openShortcuts = () =>

@@ -9,7 +9,8 @@ import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useLegalLinks } from '../../hooks/useLegalLinks';
-import { selectUser } from '../../store/session';
+import { selectIsPro } from '../../store/billing';
+import { selectHasAiConsent, selectUser } from '../../store/session';
 import { AppearanceRow } from './AppearanceRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { ExportRow } from './ExportRow';
@@ -19,14 +20,14 @@ import { SignOutRow } from './SignOutRow';
 import { UsageCard } from './UsageCard';
 import { WorkingHoursRow } from './WorkingHoursRow';
 
-const PLAN_LABELS = { free: 'Free plan', pro: 'Pro plan' };
-
 export function SettingsScreen({ navigation }) {
   const user = useSelector(selectUser);
+  const hasConsent = useSelector(selectHasAiConsent);
+  const isPro = useSelector(selectIsPro);
   const legalLinks = useLegalLinks();
 
   return (
-    <Screen header={<TabHeader label={PLAN_LABELS[user.tier]} title="Settings" />}>
+    <Screen header={<TabHeader label={isPro ? 'Pro plan' : 'Free plan'} title="Settings" />}>
       <UsageCard />
       <SettingsSection title="Planning">
         <WorkingHoursRow start={user.workStart} end={user.workEnd} />
@@ -41,7 +42,7 @@ export function SettingsScreen({ navigation }) {
         <SettingsRow
           icon={Sparkles}
           label="AI features"
-          value={user.aiConsentAt ? 'On' : 'Off'}
+          value={hasConsent ? 'On' : 'Off'}
           onPress={() => navigation.navigate('AiFeatures')}
         />
       </SettingsSection>

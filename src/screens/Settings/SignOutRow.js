@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { signOut } from '../../store/session';
+import { describeError } from '../../utils/describeError';
 import { SettingsRow } from './SettingsRow';
 import { selectSignOutWarning } from './signOutWarning';
 
@@ -31,8 +32,11 @@ export function SignOutRow() {
         confirmLabel={warning ? 'Sign out anyway' : 'Sign out'}
         cancelLabel="Stay signed in"
         isDestructive={warning !== null}
+        isLoading={signOutAction.isRunning}
+        errorMessage={signOutAction.error && describeError(signOutAction.error)}
         onConfirm={signOutAction.run}
         onCancel={() => setIsDialogVisible(false)}
+        onHidden={signOutAction.clearError}
       />
     </>
   );

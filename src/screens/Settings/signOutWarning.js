@@ -11,12 +11,12 @@ export function selectSignOutWarning(state) {
   const losses = [
     changeCount > 0 && formatCount(changeCount, 'unsent change'),
     noteCount > 0 && formatCount(noteCount, 'unfinished note'),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' and ');
 
-  if (losses.length === 0) {
+  if (!losses) {
     return null;
   }
-  return `You have ${losses.join(
-    ' and ',
-  )} on this phone. Signing out erases anything that isn't saved to your account, and turns off your reminders here.`;
+  return `You have ${losses} on this phone. Signing out erases anything that isn't saved to your account, and turns off your reminders here.`;
 }
