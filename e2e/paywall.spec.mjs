@@ -1,11 +1,11 @@
 import { createAccount } from '../dev/stack/client.mjs';
+import { openSettings } from './support/account.mjs';
 import { expect, test } from './support/index.mjs';
 import {
   VERIFY_URL,
   createStorePurchase,
   getPaywall,
   openCapturePaywall,
-  openSettings,
   pressContinue,
 } from './support/paywall.mjs';
 
@@ -111,6 +111,23 @@ test.describe('with no captures left', () => {
 
     await expect(getPaywall(page)).toContainText('belongs to another Voice Do account');
     expect(await getTier(api)).toBe('free');
+  });
+
+  test("a restore moves a deleted account's purchase to this one", async ({
+    fakes,
+    page,
+    services,
+    stack,
+  }) => {
+    const deletedAccount = await createAccount(stack.apiUrl);
+    const purchase = await createStorePurchase(services, deletedAccount);
+    await deletedAccount.api.post('/billing/verify', purchase);
+    await deletedAccount.api.delete('/account');
+    await fakes.billing.setOwnedPurchase(purchase);
+
+    await pressRestore(getPaywall(page));
+
+    await expect(getRecorder(page)).toBeVisible();
   });
 
   test('the terms open in the browser', async ({ fakes, page }) => {

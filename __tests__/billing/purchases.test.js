@@ -5,31 +5,17 @@ import {
   selectPurchaseStatus,
 } from '../../src/store/billing';
 import { signOut } from '../../src/store/session';
-import { buildUsage } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
 import { holdRoute } from '../support/holdRoute';
-import { HttpError } from '../support/HttpError';
+import {
+  PRODUCT_ID,
+  VERIFY_ROUTE,
+  answerVerifications,
+  refuseVerifications,
+} from './verificationRoutes';
 
-const VERIFY_ROUTE = 'POST /billing/verify';
-const PRODUCT_ID = 'app.voicedo.planner.pro.yearly';
 const PURCHASE = { store: 'appStore', purchaseToken: 'owned-token' };
 const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Publishes no topic, so that the tests see only what the app refreshes by itself. */
-function answerVerifications(server, account, status = 'active') {
-  server.route(VERIFY_ROUTE, () => {
-    const tier = status === 'active' ? 'pro' : 'free';
-    account.user = { ...account.user, tier };
-    account.usage = buildUsage({ tier });
-    return { tier, status, productId: PRODUCT_ID, expiresAt: null };
-  });
-}
-
-function refuseVerifications(server, status, code) {
-  return server.route(VERIFY_ROUTE, () => {
-    throw new HttpError(status, code);
-  });
-}
 
 const createApp = options =>
   createTestRuntime({ configureServer: answerVerifications, ...options });
@@ -42,7 +28,7 @@ function reopenApp({ lifecycle }) {
   return flushPromises();
 }
 
-async function waitForRetry() {
+async function advancePastRetry() {
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
   await flushPromises();
 }
@@ -93,10 +79,10 @@ test('an unverified purchase is retried until the store outage ends', async () =
   const app = await createApp();
   const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
   expect(await purchase(app)).toBe('unverified');
-  await waitForRetry();
+  await advancePastRetry();
 
   endOutage();
-  await waitForRetry();
+  await advancePastRetry();
 
   expect(app.select(selectIsPro)).toBe(true);
 });
@@ -136,7 +122,7 @@ test('finishing a verified purchase is retried after the app store failed', asyn
   await releaseResponse();
 
   app.billing.setOutcome('succeed');
-  await waitForRetry();
+  await advancePastRetry();
 
   expect(app.billing.finishedPurchases).toHaveLength(1);
 });
@@ -164,7 +150,7 @@ test("another account's purchase is not retried", async () => {
   refuseVerifications(app.server, 409, 'purchase_belongs_to_another_account');
   await purchase(app);
 
-  await waitForRetry();
+  await advancePastRetry();
   await reopenApp(app);
 
   expect(countVerifications(app)).toBe(1);
@@ -190,6 +176,57 @@ test('a refund that the app store reports ends Pro', async () => {
   await flushPromises();
 
   expect(app.select(selectIsPro)).toBe(false);
+});
+
+test('a subscription that the store account already has is verified instead of bought again', async () => {
+  const app = await createApp();
+  app.billing.setOwnedPurchase(PURCHASE);
+  jest.spyOn(app.billing, 'purchase');
+
+  expect(await purchase(app)).toBe('active');
+  expect(app.billing.purchase).not.toHaveBeenCalled();
+});
+
+test.each([
+  [409, 'purchase_belongs_to_another_account'],
+  [400, 'invalid_purchase'],
+  [503, 'store_unavailable'],
+])('an owned subscription that gets %i %s prevents a second charge', async (status, code) => {
+  const app = await createApp();
+  app.billing.setOwnedPurchase(PURCHASE);
+  refuseVerifications(app.server, status, code);
+  jest.spyOn(app.billing, 'purchase');
+
+  await purchase(app);
+
+  expect(app.billing.purchase).not.toHaveBeenCalled();
+});
+
+test('an owned subscription that has ended does not prevent a purchase', async () => {
+  const app = await createApp();
+  app.billing.setOwnedPurchase(PURCHASE);
+  answerVerifications(app.server, app.account, 'inactive');
+  jest.spyOn(app.billing, 'purchase');
+
+  await purchase(app);
+
+  expect(app.billing.purchase).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase that finishes after a sign-out leaves no status', async () => {
+  const app = await createApp();
+  let rejectFinish;
+  jest
+    .spyOn(app.billing, 'finishPurchase')
+    .mockReturnValue(new Promise((_, reject) => (rejectFinish = reject)));
+  const result = purchase(app);
+  await flushPromises();
+  await app.dispatch(signOut());
+
+  rejectFinish(new Error('The store is unreachable'));
+  await result;
+
+  expect(app.select(selectPurchaseStatus)).toBeNull();
 });
 
 test('a restore without a purchase sends no verification', async () => {

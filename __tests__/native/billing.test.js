@@ -5,9 +5,9 @@ const MONTHLY_ID = 'app.voicedo.planner.pro.monthly';
 const YEARLY_ID = 'app.voicedo.planner.pro.yearly';
 const purchase = { store: 'playStore', purchaseToken: 'token-1' };
 
-test('products get their period, monthly first', async () => {
+test('products get their period', async () => {
   mockNativeModule('VoiceDoBilling', {
-    getProducts: async () => [{ id: YEARLY_ID }, { id: MONTHLY_ID }],
+    getProducts: async () => [{ id: MONTHLY_ID }, { id: YEARLY_ID }],
   });
 
   expect(await billing.getProducts()).toEqual([

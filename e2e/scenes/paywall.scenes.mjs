@@ -1,10 +1,10 @@
+import { openSettings } from '../support/account.mjs';
 import { defineScene, expect } from '../support/index.mjs';
 import {
   VERIFY_URL,
   createStorePurchase,
   getPaywall,
   openCapturePaywall,
-  openSettings,
   pressContinue,
 } from '../support/paywall.mjs';
 

@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
+import { openSettings } from './account.mjs';
 
 export const VERIFY_URL = '**/api/billing/verify';
 
 export const getPaywall = page => page.getByRole('dialog', { name: 'Voice Do Pro' }).last();
-
-export const openSettings = page => page.getByRole('tab', { name: 'Settings' }).click();
 
 export const pressContinue = page => page.getByRole('button', { name: 'Continue' }).click();
 

@@ -12,9 +12,7 @@ async function getProducts() {
   if (products.length === 0) {
     throw new Error(`The store has none of productIds (${productIds.join(', ')})`);
   }
-  return products
-    .map(product => ({ ...product, period: PERIODS_BY_PRODUCT_ID[product.id] }))
-    .sort((first, second) => productIds.indexOf(first.id) - productIds.indexOf(second.id));
+  return products.map(product => ({ ...product, period: PERIODS_BY_PRODUCT_ID[product.id] }));
 }
 
 async function getCurrentEntitlement() {

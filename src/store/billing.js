@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { refreshAccount, selectUser } from './session';
+import { refreshAccount, selectIsSignedIn, selectUser } from './session';
 import { refreshUsage, selectUsage } from './usage';
 
 /**
@@ -49,6 +49,15 @@ export function selectIsPurchaseSettled(state, { purchaseToken }) {
 export const verifyPurchase =
   purchase =>
   async (dispatch, getState, { api, adapters }) => {
+    const userId = selectUser(getState())?.id;
+
+    // The app store can answer after a sign-out, and the status must not reach the next account.
+    function storeStatus(status) {
+      if (selectIsSignedIn(getState()) && selectUser(getState()).id === userId) {
+        dispatch(purchaseStatusChanged({ purchase, status }));
+      }
+    }
+
     try {
       const { status } = await api.verifyPurchase(purchase);
       if (status !== 'pending') {
@@ -58,13 +67,11 @@ export const verifyPurchase =
           adapters.billing.finishPurchase(purchase),
         ]);
       }
-      dispatch(purchaseStatusChanged({ purchase, status }));
+      storeStatus(status);
       return status;
     } catch (error) {
       const refusalStatus = STATUSES_BY_REFUSAL_CODE[error.code];
-      if (error.code !== 'cancelled') {
-        dispatch(purchaseStatusChanged({ purchase, status: refusalStatus ?? 'unverified' }));
-      }
+      storeStatus(refusalStatus ?? 'unverified');
       if (!refusalStatus) {
         throw error;
       }
@@ -79,11 +86,20 @@ const submitPurchase = purchase => dispatch =>
 export const retryVerification = () => (dispatch, getState) =>
   dispatch(submitPurchase(getState().billing.purchase));
 
-/** Resolves to a PurchaseStatus or `cancelled`, and rejects if the app store fails. */
+/**
+ * Resolves to a PurchaseStatus or `cancelled`, and rejects if the app store fails.
+ * A store account that has a subscription is not charged again: Google Play would bill both
+ * products, and the App Store would switch the subscription that another account may own.
+ */
 export const purchaseProduct =
   productId =>
   async (dispatch, getState, { adapters }) => {
     const { billingAccountId } = selectUser(getState());
+    const ownedPurchase = await adapters.billing.currentEntitlement();
+    const ownedStatus = ownedPurchase ? await dispatch(submitPurchase(ownedPurchase)) : 'inactive';
+    if (ownedStatus !== 'inactive') {
+      return ownedStatus;
+    }
     const { status, purchase } = await adapters.billing.purchase(productId, billingAccountId);
     if (status === 'purchased') {
       return dispatch(submitPurchase(purchase));
