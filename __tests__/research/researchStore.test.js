@@ -110,6 +110,20 @@ test('a refused run rejects with its error', async () => {
   });
 });
 
+test.each([
+  [402, 'quota_reached'],
+  [403, 'consent_required'],
+])('a run refused with %i %s leaves no failure on the task', async (status, code) => {
+  const app = await createApp();
+  app.server.route('POST /research', () => {
+    throw new HttpError(status, code);
+  });
+
+  await Promise.allSettled([app.dispatch(researchTask(TASK.id))]);
+
+  expect(getResearch(app).request).toBeNull();
+});
+
 test('a relaunch during a run sends no request by itself', async () => {
   const app = await createApp();
   await startHeldRun(app);

@@ -11,8 +11,6 @@ const REASONS_BY_ERROR_CODE = {
   ai_refused: "The AI service won't research this task. Rewording it may help.",
   service_not_configured: "Research isn't set up on this server yet.",
   not_found: "This task isn't in your account. It may have been deleted on another device.",
-  quota_reached: "You've used this month's free research runs.",
-  consent_required: 'Research needs AI features, which are turned off.',
   storage: 'Your phone is out of storage. Free some up, then try again.',
 };
 

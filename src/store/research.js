@@ -16,6 +16,9 @@ import { refreshUsage } from './usage';
 
 export const MAX_CACHED_RUN_COUNT = 200;
 
+/** The paywall or the consent sheet explains these. A stored failure would outlast its cause. */
+const ACCESS_REFUSAL_STATUSES = [402, 403];
+
 const NO_RESEARCH = { runs: [], request: null, usedAt: 0 };
 
 const INTERRUPTED_ERROR = serializeError({
@@ -60,7 +63,7 @@ export const researchSlice = createSlice({
         request.error = error;
       }
     },
-    researchFailureDismissed(state, { payload: taskId }) {
+    researchRequestCleared(state, { payload: taskId }) {
       state.byId[taskId].request = null;
     },
     // Runs never change, and a list may be older than the last run received, so they are merged.
@@ -86,7 +89,7 @@ export const researchSlice = createSlice({
 
 const { requestStarted, requestFailed, runsReceived } = researchSlice.actions;
 
-export const { researchFailureDismissed } = researchSlice.actions;
+export const { researchRequestCleared } = researchSlice.actions;
 
 /** @returns {TaskResearch} */
 export const selectResearch = (state, taskId) => state.research.byId[taskId] ?? NO_RESEARCH;
@@ -107,7 +110,7 @@ export const refreshResearch =
     }
   };
 
-/** Runs research, unless the task has a run in progress. A failure is stored, and rejects too. */
+/** Runs research, unless the task has a run in progress. Rejects if the run fails. */
 export const researchTask =
   taskId =>
   async (dispatch, getState, { api, adapters: { clock } }) => {
@@ -124,7 +127,11 @@ export const researchTask =
       const run = await api.createResearchRun({ id, taskId });
       dispatch(runsReceived({ taskId, runs: [run], now: clock.now() }));
     } catch (error) {
-      dispatch(requestFailed({ taskId, id, error: serializeError(error) }));
+      dispatch(
+        ACCESS_REFUSAL_STATUSES.includes(error.status)
+          ? researchRequestCleared(taskId)
+          : requestFailed({ taskId, id, error: serializeError(error) }),
+      );
       throw error;
     } finally {
       // If this fails, the usage service refreshes the count when the connection is back.

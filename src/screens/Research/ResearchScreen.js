@@ -13,7 +13,7 @@ import { StatusLine } from '../../components/StatusLine';
 import { Text } from '../../components/Text';
 import { describeResearchFailure } from '../../domain/research';
 import { createStyleHook } from '../../hooks/createStyleHook';
-import { researchFailureDismissed } from '../../store/research';
+import { researchRequestCleared } from '../../store/research';
 import { selectIsOnline } from '../../store/sync';
 import { selectTask } from '../../store/tasks';
 import { radii } from '../../theme/metrics';
@@ -88,7 +88,7 @@ function ResearchStatus({ taskId, research: { runs, isRunning, error, refreshSta
           tone="danger"
           message={`${failure.title}. ${failure.message}`}
           actionLabel="OK"
-          onAction={() => dispatch(researchFailureDismissed(taskId))}
+          onAction={() => dispatch(researchRequestCleared(taskId))}
         />
       )
     );
