@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { QUOTAS, getResetDate } from '../../domain/subscription';
@@ -19,7 +17,7 @@ function describeReason(quotaName, usage) {
   return `You've used this month's ${limit}\u00a0${QUOTAS[quotaName].noun}`;
 }
 
-/** Why the paywall opened, and what Pro includes. quotaName is the limit that was reached, if any. */
+/** Why the paywall opened. quotaName is the limit that was reached, if any. */
 export function PaywallHeader({ quotaName, onClose }) {
   const store = useStore();
   const now = useNow();
@@ -45,16 +43,6 @@ export function PaywallHeader({ quotaName, onClose }) {
         {resetDate && `They reset on ${formatMonthDay(resetDate)}. `}
         Adding tasks and habits by hand is always free.
       </Text>
-      <View style={styles.benefits}>
-        {Object.values(QUOTAS).map(({ label }) => (
-          <View key={label} style={styles.benefit}>
-            <Icon icon={Check} color="accent" size={18} strokeWidth={2.5} />
-            <Text variant="bodyStrong" style={styles.benefitText}>
-              Unlimited {label.toLowerCase()}
-            </Text>
-          </View>
-        ))}
-      </View>
     </>
   );
 }
@@ -63,7 +51,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   titles: { flex: 1, gap: 4 },
   explanation: { marginTop: -8 },
-  benefits: { gap: 6, paddingBottom: 4 },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  benefitText: { flex: 1 },
 });

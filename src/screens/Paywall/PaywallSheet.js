@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useShowToast } from '../../context/ToastContext';
 import { useLegalLinks } from '../../hooks/useLegalLinks';
 import { selectIsPro } from '../../store/billing';
+import { BenefitList } from './BenefitList';
 import { PaywallHeader } from './PaywallHeader';
 import { ProductPicker } from './ProductPicker';
 import { describeUnreachableStore } from './purchaseNotices';
@@ -28,6 +29,7 @@ export function PaywallSheet({ quotaName, isVisible, onClose, onHidden }) {
   const isUpgraded = actions.isConfirmed || (isPro && !wasProOnOpen);
   const notice =
     actions.notice ?? (hasFailed ? describeUnreachableStore(actions.appStore.name) : null);
+  const hasPicker = !hasFailed && !actions.isUnverified;
   const decline = () => onClose(isUpgraded);
 
   useEffect(() => {
@@ -37,24 +39,20 @@ export function PaywallSheet({ quotaName, isVisible, onClose, onHidden }) {
     }
   }, [isUpgraded, isVisible, onClose, showToast]);
 
+  // No fixed footer: with large text, it would leave no room for the products.
   return (
-    <BottomSheet
-      label="Voice Do Pro"
-      isVisible={isVisible}
-      onClose={decline}
-      onHidden={onHidden}
-      footer={
-        <>
-          {notice && <Notice {...notice} style={styles.notice} />}
-          <MainAction actions={actions} product={product} onReload={hasFailed ? reload : null} />
-          <PaywallLinks actions={actions} />
-        </>
-      }
-    >
+    <BottomSheet label="Voice Do Pro" isVisible={isVisible} onClose={decline} onHidden={onHidden}>
       <PaywallHeader quotaName={quotaName} onClose={decline} />
-      {!hasFailed && !actions.isUnverified && (
+      {/* A small phone cannot show the benefits, the products and a notice above the button. */}
+      {!(hasPicker && notice) && <BenefitList />}
+      {hasPicker && (
         <ProductPicker products={products} selectedProduct={product} onSelect={setChosenProduct} />
       )}
+      {notice && <Notice {...notice} />}
+      <View>
+        <MainAction actions={actions} product={product} onReload={hasFailed ? reload : null} />
+        <PaywallLinks actions={actions} />
+      </View>
     </BottomSheet>
   );
 }
@@ -111,13 +109,12 @@ function PaywallLinks({ actions }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginBottom: 8 },
-  renewalTerms: { paddingTop: 8 },
+  renewalTerms: { paddingTop: 12 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 12,
-    marginVertical: -4,
+    marginBottom: -8,
   },
 });

@@ -55,14 +55,14 @@ function ProductOption({ product: { period, displayPrice }, savingPercent, isSel
         {isSelected && <Icon icon={Check} color="onAccent" size={14} strokeWidth={3} />}
       </View>
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View>
           <Text variant="row">{title}</Text>
-          <Text variant="button">
-            {displayPrice} / {period}
+          <Text variant="detail" color={savingPercent > 0 ? 'accent' : 'textMuted'}>
+            {detail}
           </Text>
         </View>
-        <Text variant="detail" color={savingPercent > 0 ? 'accent' : 'textMuted'}>
-          {detail}
+        <Text variant="button">
+          {displayPrice} / {period}
         </Text>
       </View>
     </Touchable>
@@ -74,9 +74,9 @@ const useStyles = createStyleHook(({ colors }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 10,
     minHeight: 68,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 10,
     borderWidth: 2,
     borderColor: colors.divider,
@@ -94,12 +94,12 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.round,
   },
   selectedRadio: { borderColor: colors.accent, backgroundColor: colors.accent },
-  texts: { flex: 1 },
-  titleLine: {
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: 4,
   },
 }));
