@@ -36,3 +36,18 @@ test('a link that failed to load can be retried', async ({ fakes, page }) => {
 
   await expect(page.getByRole('button', { name: 'Copy link' })).toBeEnabled();
 });
+
+test('the dialog stays open until Regenerate has an outcome', async ({ page }) => {
+  await openFeedScreen(page);
+  await page.route('**/api/feed/regenerate', async route => {
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await route.abort();
+  });
+
+  await page.getByRole('button', { name: 'Regenerate link' }).click();
+  await page.getByRole('button', { name: 'Regenerate', exact: true }).click();
+
+  await expect(page.getByRole('alert')).toContainText("Can't reach Voice Do");
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('button', { name: 'Copy link' })).toBeEnabled();
+});

@@ -63,6 +63,12 @@ test('a touch that moves at once, as in a scroll, moves no block', async ({ page
   await expect(getTimelineItem(page, SECOND_TITLE, '11:00')).toBeVisible();
 });
 
+test('a finger that only rolls during a long press moves no block', async ({ page }) => {
+  await dragBlock(page, SECOND_TITLE, 0.08);
+
+  await expect(getTimelineItem(page, SECOND_TITLE, '11:00')).toBeVisible();
+});
+
 test('a block held at the edge scrolls to the end of the day', async ({ page }) => {
   await dragAndHoldBlock(page, getTimelineItem(page, SECOND_TITLE), 3.5);
 

@@ -88,10 +88,14 @@ export function listHourMarks(day, timezone) {
   });
 }
 
-/** Returns the instant to scroll to: the first block or the start of window, or now once that has passed. */
+/**
+ * Returns the instant to scroll to: the first block or the start of window. Once that has passed
+ * today, it is the last hour mark that lies at least half an hour before now.
+ */
 export function findScrollAnchor({ day, window, blocks }, now) {
   const starts = blocks.map(block => Date.parse(block.start));
   const firstStart = starts.length > 0 ? Math.min(...starts) : window.start;
   const isToday = now >= day.start && now < day.end;
-  return isToday ? Math.max(firstStart, now - HOUR_MS) : firstStart;
+  const recentMark = day.start + Math.floor((now - day.start) / HOUR_MS - 0.5) * HOUR_MS;
+  return isToday ? Math.max(firstStart, recentMark) : firstStart;
 }

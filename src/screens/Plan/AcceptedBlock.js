@@ -1,6 +1,5 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,15 +10,16 @@ import { useStartFocus } from '../Focus/useStartFocus';
 import { ItemCard } from './ItemCard';
 import { SwipeToRemove } from './SwipeToRemove';
 import { getBlockStatus } from './blockStatus';
+import { memoizeItemView } from './memoizeItemView';
 import { getItemFrame } from './timelineMetrics';
 import { useBlockActions } from './useBlockActions';
 import { useBlockDrag } from './useBlockDrag';
 
 /** A solid block: a press calls onOpen, a long press drags it, and a swipe removes it. */
-export const AcceptedBlock = memo(function AcceptedBlock({
+export const AcceptedBlock = memoizeItemView(function AcceptedBlock({
   planId,
   item,
-  scale,
+  sharedScale,
   day,
   scroll,
   isCurrent,
@@ -31,7 +31,7 @@ export const AcceptedBlock = memo(function AcceptedBlock({
   const { block } = item;
   const { gesture, draggedStart, positionStyle } = useBlockDrag({
     item,
-    scale,
+    sharedScale,
     day,
     scroll,
     onDrop: start => moveWithUndo(block, start),

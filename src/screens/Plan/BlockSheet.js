@@ -21,7 +21,9 @@ import { useBlockActions } from './useBlockActions';
 import { useInstantFormatters } from './useInstantFormatters';
 
 /** The actions of an accepted block, without gestures. It opens on mount. */
-export function BlockSheet({ dayPlan: { date, day, timezone }, planId, block }) {
+export function BlockSheet({ dayPlan, planId, block }) {
+  // At midnight dayPlan moves on to the next day, while block stays in its own.
+  const [{ date, day, timezone }] = useState(dayPlan);
   const navigation = useNavigation();
   const startFocus = useStartFocus();
   const { completeWithUndo } = useTaskActions();

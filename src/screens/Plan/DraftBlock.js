@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ItemCard } from './ItemCard';
 import { getBlockStatus } from './blockStatus';
+import { memoizeItemView } from './memoizeItemView';
 import { getItemFrame } from './timelineMetrics';
 
 /** A dashed block. A press opens its task. */
-export function DraftBlock({ item, scrollOffset }) {
+export const DraftBlock = memoizeItemView(function DraftBlock({ item, scrollOffset }) {
   const navigation = useNavigation();
   const { task } = item.block;
   const { icon, status } = getBlockStatus(item);
@@ -24,4 +25,4 @@ export function DraftBlock({ item, scrollOffset }) {
       />
     </View>
   );
-}
+});

@@ -6,10 +6,11 @@ import { useShowToast } from '../../context/ToastContext';
 import { clipInterval } from '../../domain/intervals';
 import { eventExclusionToggled } from '../../store/planning';
 import { ItemCard } from './ItemCard';
+import { memoizeItemView } from './memoizeItemView';
 import { getItemFrame } from './timelineMetrics';
 
 /** A calendar event. A press leaves it out of planning, or includes it again. */
-export function EventBlock({ item, scrollOffset }) {
+export const EventBlock = memoizeItemView(function EventBlock({ item, scrollOffset }) {
   const dispatch = useDispatch();
   const showToast = useShowToast();
   const { event } = item;
@@ -39,4 +40,4 @@ export function EventBlock({ item, scrollOffset }) {
       />
     </View>
   );
-}
+});

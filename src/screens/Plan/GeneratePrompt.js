@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { addDays } from '../../domain/dates';
 import { formatCount } from '../../domain/formatters';
@@ -21,7 +26,9 @@ export function GeneratePrompt({ dayPlan: { date, today, window }, actions, onSe
   if (date < today) {
     return (
       <Prompt
-        message="This day has passed without a plan."
+        tileIcon={CalendarClock}
+        title="This day has passed"
+        message="It had no plan."
         label="Plan today"
         onPress={() => onSelectDate(today)}
       />
@@ -30,7 +37,9 @@ export function GeneratePrompt({ dayPlan: { date, today, window }, actions, onSe
   if (now >= window.end) {
     return (
       <Prompt
-        message="Today's working hours are over. Extend them above, or look ahead."
+        tileIcon={MoonStar}
+        title="Today's hours are over"
+        message="Extend them above, or look ahead."
         label="Plan tomorrow"
         onPress={() => onSelectDate(addDays(today, 1))}
       />
@@ -39,7 +48,9 @@ export function GeneratePrompt({ dayPlan: { date, today, window }, actions, onSe
   if (candidateCount === 0) {
     return (
       <Prompt
-        message="No tasks to plan. A plan takes those due this day and those with no date."
+        tileIcon={ListTodo}
+        title="No tasks to plan"
+        message="Tasks due this day, or with no date, go here."
         label="Add a task"
         icon={Plus}
         onPress={() => navigation.navigate('NewTask')}
@@ -48,7 +59,9 @@ export function GeneratePrompt({ dayPlan: { date, today, window }, actions, onSe
   }
   return (
     <Prompt
-      message={`${formatCount(candidateCount, 'task')} to fit in. You'll see a draft first.`}
+      tileIcon={ListTodo}
+      title={`${formatCount(candidateCount, 'task')} to fit in`}
+      message="You'll see a draft first."
       label={actions.appendRemainingCount('Generate plan')}
       icon={Sparkles}
       isLoading={actions.generation.isRunning}
@@ -57,13 +70,24 @@ export function GeneratePrompt({ dayPlan: { date, today, window }, actions, onSe
   );
 }
 
-function Prompt({ message, ...buttonProps }) {
+function Prompt({ tileIcon, title, message, ...buttonProps }) {
   return (
     <>
-      <Text variant="detail" color="textMuted" align="center">
-        {message}
-      </Text>
+      <View style={styles.summary}>
+        <IconTile icon={tileIcon} size={40} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="detail" color="textMuted">
+            {message}
+          </Text>
+        </View>
+      </View>
       <Button {...buttonProps} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 2 },
+  labels: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { getOffsetAt } from '../../domain/timeScale';
@@ -11,7 +11,7 @@ import { HOUR_LABEL_WIDTH } from './timelineMetrics';
 const MARK_HEIGHT = 24;
 
 /** The hour lines and labels of day, and a bar along the working hours of window. */
-export function HourGrid({ day, window, timezone, scale }) {
+export const HourGrid = memo(function HourGrid({ day, window, timezone, scale }) {
   const styles = useStyles();
   const { formatShortTime } = useFormatters();
   const marks = useMemo(() => listHourMarks(day, timezone), [day, timezone]);
@@ -20,8 +20,8 @@ export function HourGrid({ day, window, timezone, scale }) {
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {marks.map(({ instant, time }) => (
-        <View key={instant} style={[styles.mark, { top: getOffsetAt(scale, instant) }]}>
+      {marks.map(({ instant, time }, index) => (
+        <View key={index} style={[styles.mark, { top: getOffsetAt(scale, instant) }]}>
           <Text
             variant="detail"
             color="textMuted"
@@ -38,7 +38,7 @@ export function HourGrid({ day, window, timezone, scale }) {
       <View style={[styles.windowBar, { top: windowTop, height: windowHeight }]} />
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   mark: {

@@ -1,9 +1,9 @@
 import { Pressable, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { radii } from '../../theme/metrics';
+import { StickyView } from './StickyView';
 import { TIMELINE_PADDING, useTimelineMetrics } from './timelineMetrics';
 import { useInstantFormatters } from './useInstantFormatters';
 
@@ -45,19 +45,34 @@ export function ItemCard({
   const isSingleLine = heightRatio < TIME_LINE_HEIGHT_RATIO;
   const isNarrow = item.columnCount > 1;
   const isDragged = variant === 'dragged';
+  const spareHeight = item.height - WRAPPED_TITLE_HEIGHT_RATIO * minHeight;
+  const intervalLabel = formatInterval(interval);
 
-  const contentTop = TIMELINE_PADDING + item.top;
-  const maxShift = isDragged
-    ? 0
-    : Math.max(0, item.height - WRAPPED_TITLE_HEIGHT_RATIO * minHeight);
-  const stickyStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: clamp(scrollOffset.get() - contentTop, 0, maxShift) }],
-  }));
+  const content = (
+    <View style={[styles.content, isSingleLine ? styles.centeredContent : styles.tallContent]}>
+      <View style={[styles.labels, isSingleLine && styles.inlineLabels]}>
+        <Text
+          variant="bodyStrong"
+          color={colors.title}
+          numberOfLines={spareHeight < 0 ? 1 : 2}
+          style={[styles.title, ['done', 'excluded'].includes(variant) && styles.struckTitle]}
+        >
+          {title}
+        </Text>
+        {!(isSingleLine && isNarrow) && (
+          <Text variant="detail" color={colors.detail} numberOfLines={1} style={styles.time}>
+            {isSingleLine || isNarrow ? formatInstant(interval.start) : intervalLabel}
+          </Text>
+        )}
+      </View>
+      {icon && <Icon icon={icon} color={colors.detail} size={16} style={styles.icon} />}
+    </View>
+  );
 
   return (
     <Pressable
       role="button"
-      aria-label={[title, formatInterval(interval), status].filter(Boolean).join(', ')}
+      aria-label={[title, intervalLabel, status].filter(Boolean).join(', ')}
       style={({ pressed }) => [
         styles.card,
         styles[variant],
@@ -67,30 +82,17 @@ export function ItemCard({
       ]}
       {...props}
     >
-      <Animated.View
-        style={[
-          styles.content,
-          isSingleLine ? styles.centeredContent : styles.tallContent,
-          stickyStyle,
-        ]}
-      >
-        <View style={[styles.labels, isSingleLine && styles.inlineLabels]}>
-          <Text
-            variant="bodyStrong"
-            color={colors.title}
-            numberOfLines={heightRatio < WRAPPED_TITLE_HEIGHT_RATIO ? 1 : 2}
-            style={[styles.title, ['done', 'excluded'].includes(variant) && styles.struckTitle]}
-          >
-            {title}
-          </Text>
-          {!(isSingleLine && isNarrow) && (
-            <Text variant="detail" color={colors.detail} numberOfLines={1} style={styles.time}>
-              {isSingleLine || isNarrow ? formatInstant(interval.start) : formatInterval(interval)}
-            </Text>
-          )}
-        </View>
-        {icon && <Icon icon={icon} color={colors.detail} size={16} style={styles.icon} />}
-      </Animated.View>
+      {spareHeight > 0 ? (
+        <StickyView
+          scrollOffset={scrollOffset}
+          top={TIMELINE_PADDING + item.top}
+          maxShift={isDragged ? 0 : spareHeight}
+        >
+          {content}
+        </StickyView>
+      ) : (
+        content
+      )}
     </Pressable>
   );
 }

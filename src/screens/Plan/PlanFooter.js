@@ -31,7 +31,7 @@ export function PlanFooter({ dayPlan, actions, onSelectDate, onLayout }) {
       {draft && <DraftButtons draft={draft} actions={actions} />}
       {!plan && <GeneratePrompt dayPlan={dayPlan} actions={actions} onSelectDate={onSelectDate} />}
       <ConfirmDialog
-        isVisible={actions.isConfirmingReplace && draft !== null}
+        isVisible={actions.isConfirmingReplace}
         title="Replace this day's plan?"
         message="You already accepted a plan for this day. This draft takes its place, here and in your calendar feed."
         confirmLabel="Replace plan"

@@ -6,7 +6,6 @@ const ERROR_MESSAGES = {
   date_in_past: 'This day has passed. Pick today or a later day.',
   invalid_window: 'Pick an end time after the start time.',
   network: "Can't reach Voice Do. Making or accepting a plan needs a connection.",
-  plan_discarded: 'That draft was discarded or replaced on another device.',
 };
 
 function describeDraft({ draft, hours }) {
@@ -31,7 +30,7 @@ function getRecoveryProps({ generation, generate, accept, clearErrors, error }) 
       onAction: () => generate({ shouldIgnoreCalendar: true }),
     };
   }
-  if (['date_in_past', 'invalid_window', 'plan_discarded'].includes(error.code)) {
+  if (['date_in_past', 'invalid_window'].includes(error.code)) {
     return { actionLabel: 'OK', onAction: clearErrors };
   }
   return { actionLabel: 'Retry', onAction: generation.error ? () => generate() : accept };

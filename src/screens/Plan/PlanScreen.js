@@ -26,18 +26,13 @@ export function PlanScreen({ route }) {
   const [blockSheet, setBlockSheet] = useState({ openCount: 0 });
   const [footerHeight, setFooterHeight] = useState(0);
 
-  function selectDate(selectedDate) {
-    actions.clearErrors();
-    setDate(selectedDate);
-  }
-
   const openBlock = useCallback(
     (planId, block) =>
       setBlockSheet(({ openCount }) => ({ openCount: openCount + 1, planId, block })),
     [],
   );
 
-  const header = <PlanHeader date={date} today={today} onSelectDate={selectDate} />;
+  const header = <PlanHeader date={date} today={today} onSelectDate={setDate} />;
   if (!hasLoaded) {
     return (
       <Screen header={header}>
@@ -49,13 +44,13 @@ export function PlanScreen({ route }) {
   return (
     <Screen header={header} isScrollable={false} toastOffset={footerHeight}>
       <PlanToolbar dayPlan={dayPlan} actions={actions} />
-      <CalendarNotice calendar={dayPlan.calendar} />
+      {actions.error?.code !== 'calendar' && <CalendarNotice calendar={dayPlan.calendar} />}
       <AllDayEvents events={dayPlan.events} />
       <Timeline dayPlan={dayPlan} onOpenBlock={openBlock} />
       <PlanFooter
         dayPlan={dayPlan}
         actions={actions}
-        onSelectDate={selectDate}
+        onSelectDate={setDate}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       />
       {blockSheet.block && (

@@ -1,6 +1,6 @@
-import { useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useDerivedValue } from 'react-native-reanimated';
 import { getOffsetAt } from '../../domain/timeScale';
 import { findScrollAnchor, layOutTimeline } from '../../domain/timelineLayout';
 import { createStyleHook } from '../../hooks/createStyleHook';
@@ -24,19 +24,32 @@ export function Timeline({ dayPlan, onOpenBlock }) {
     () => layOutTimeline({ day, blocks, events }, metrics),
     [day, blocks, events, metrics],
   );
+  const sharedScale = useDerivedValue(() => scale);
   const height = scale.offsets.at(-1);
   const scroll = useTimelineScroll(height + 2 * TIMELINE_PADDING);
   const containsNow = ({ start, end }) => start <= now && now < end;
 
-  const scrollToAnchor = useEffectEvent(() => {
-    const y = getOffsetAt(scale, findScrollAnchor(dayPlan, now));
-    scroll.ref.current.scrollTo({ y, animated: false });
-  });
+  const anchorOffset = Math.min(
+    getOffsetAt(scale, findScrollAnchor(dayPlan, now)),
+    scroll.maxOffset,
+  );
+  const contentKey = `${day.start} ${plan?.id}`;
+  const isMeasured = scroll.viewportHeight > 0;
+  const scrollToAnchor = useEffectEvent(() =>
+    scroll.ref.current.scrollTo({ y: anchorOffset, animated: false }),
+  );
   useLayoutEffect(() => {
-    if (scroll.isMeasured) {
+    if (isMeasured) {
       scrollToAnchor();
     }
-  }, [scroll.isMeasured, day, window.start, plan?.id, calendar.isLoaded]);
+  }, [isMeasured, contentKey, window.start, calendar.isLoaded]);
+
+  // A new day or plan shows the items in view first, and mounts the others in a deferred render.
+  const isNewContent = useDeferredValue(contentKey) !== contentKey;
+  const isInView = item =>
+    item.top + item.height > anchorOffset - TIMELINE_PADDING &&
+    item.top < anchorOffset + scroll.viewportHeight;
+  const mountedItems = isNewContent ? items.filter(isInView) : items;
 
   function renderItem(item) {
     if (item.event) {
@@ -50,7 +63,7 @@ export function Timeline({ dayPlan, onOpenBlock }) {
         key={item.key}
         planId={plan.id}
         item={item}
-        scale={scale}
+        sharedScale={sharedScale}
         day={day}
         scroll={scroll.dragScroll}
         isCurrent={containsNow(item)}
@@ -69,7 +82,7 @@ export function Timeline({ dayPlan, onOpenBlock }) {
     >
       <View style={{ height }}>
         <HourGrid day={day} window={window} timezone={timezone} scale={scale} />
-        <View style={styles.items}>{items.map(renderItem)}</View>
+        <View style={styles.items}>{mountedItems.map(renderItem)}</View>
         {containsNow(day) && <NowLine top={getOffsetAt(scale, now)} />}
       </View>
     </Animated.ScrollView>

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -13,16 +14,27 @@ import { Touchable } from '../../components/Touchable';
 import { describeUnscheduledReason } from '../../domain/unscheduledReasons';
 import { TOUCH_TARGET } from '../../theme/metrics';
 
-/** The "Didn't fit" card of plan. It shows the first of a draft's entries, and opens the whole list. */
+const PAGE_ROW_COUNT = 12;
+
+/** The "Didn't fit" card of plan. It shows the first of a draft's entries, and opens their list. */
 export function UnscheduledTasks({ plan, entries }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState({ isVisible: false });
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
 
   const unlistedCount = plan.unscheduledCount - plan.unscheduledTasks.length;
   const count = entries.length + unlistedCount;
   const [firstEntry] = entries;
   const firstReason = describeUnscheduledReason(firstEntry);
   const moreLabel = count > 1 ? `, and ${count - 1} more` : '';
+  const hasNextPage = entries.length > rowCount;
+
+  function finishClosing() {
+    setRowCount(PAGE_ROW_COUNT);
+    if (sheet.taskId) {
+      navigation.navigate('Task', { taskId: sheet.taskId });
+    }
+  }
 
   return (
     <>
@@ -53,13 +65,13 @@ export function UnscheduledTasks({ plan, entries }) {
         title="Didn't fit"
         isVisible={sheet.isVisible}
         onClose={() => setSheet({ isVisible: false })}
-        onHidden={() => sheet.taskId && navigation.navigate('Task', { taskId: sheet.taskId })}
+        onHidden={finishClosing}
       >
         <Text color="textMuted">
           These stay in your list. Open one to change its time or estimate, then plan again.
         </Text>
         <RowGroup>
-          {entries.map(entry => (
+          {entries.slice(0, rowCount).map(entry => (
             <Row
               key={entry.taskId}
               icon={CalendarX}
@@ -70,7 +82,14 @@ export function UnscheduledTasks({ plan, entries }) {
             />
           ))}
         </RowGroup>
-        {unlistedCount > 0 && (
+        {hasNextPage && (
+          <Button
+            label="Show more"
+            variant="link"
+            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          />
+        )}
+        {!hasNextPage && unlistedCount > 0 && (
           <Text variant="detail" color="textMuted" align="center">
             and {unlistedCount} more
           </Text>
@@ -91,5 +110,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  taskTitle: { maxWidth: '100%' },
+  taskTitle: { flexGrow: 1, flexBasis: '35%' },
 });

@@ -12,34 +12,34 @@ import { snapBlockStart } from '../../domain/plans';
 import { getInstantAt, getOffsetAt } from '../../domain/timeScale';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 import { TIMELINE_PADDING } from './timelineMetrics';
-import { computeEdgeSpeed } from './useTimelineScroll';
 
-const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 400;
 const STEP_ANIMATION_MS = 60;
-/** A finger that moves less than this leaves the block at its start, even between two steps. */
-const JITTER_DISTANCE = 4;
+/** A finger rolls about this far while it rests or lifts, so a drag starts beyond it. */
+const TOUCH_SLOP = 10;
 
 /**
  * Drags a block after a long press; a touch that moves sooner is a scroll or a swipe.
+ * sharedScale is a shared value that holds the TimeScale.
  * draggedStart is the snapped instant under the finger, or null outside a drag.
  */
-export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
+export function useBlockDrag({ item, sharedScale, day, scroll, onDrop }) {
   const { haptics } = useAdapters();
   const { start, end, top: restingTop } = item;
-  const { offset: scrollOffset, edgeSpeed, viewportHeight } = scroll;
+  const { offset: scrollOffset, pointer } = scroll;
   const [draggedStart, setDraggedStart] = useState(null);
   const isDragging = draggedStart !== null;
   const top = useSharedValue(restingTop);
   /** `{ screenY, viewportY, scrollOffset }` at the long press, or null outside a drag. */
   const origin = useSharedValue(null);
-  const dragDistance = useSharedValue(0);
 
-  function computeStart(pointerDistance, currentScrollOffset) {
+  function computeStart(currentPointer, currentScrollOffset) {
     'worklet';
-    const distance = pointerDistance + currentScrollOffset - origin.get().scrollOffset;
-    return Math.abs(distance) < JITTER_DISTANCE
-      ? start
-      : snapBlockStart(getInstantAt(scale, restingTop + distance), end - start, day);
+    if (!currentPointer) {
+      return start;
+    }
+    const distance = currentPointer.distance + currentScrollOffset - origin.get().scrollOffset;
+    return snapBlockStart(getInstantAt(sharedScale.get(), restingTop + distance), end - start, day);
   }
 
   function showStep(instant) {
@@ -57,7 +57,7 @@ export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
     maxPointers: 1,
     onActivate({ y, absoluteY }) {
       'worklet';
-      dragDistance.set(0);
+      pointer.set(null);
       origin.set({
         screenY: absoluteY,
         viewportY: TIMELINE_PADDING + restingTop + y - scrollOffset.get(),
@@ -68,26 +68,26 @@ export function useBlockDrag({ item, scale, day, scroll, onDrop }) {
       'worklet';
       const { screenY, viewportY } = origin.get();
       const distance = absoluteY - screenY;
-      dragDistance.set(distance);
-      edgeSpeed.set(computeEdgeSpeed(viewportY + distance, distance, viewportHeight));
+      if (pointer.get() || Math.abs(distance) > TOUCH_SLOP) {
+        pointer.set({ viewportY: viewportY + distance, distance });
+      }
     },
     onDeactivate({ canceled }) {
       'worklet';
-      scheduleOnRN(
-        finishDrag,
-        canceled ? start : computeStart(dragDistance.get(), scrollOffset.get()),
-      );
+      scheduleOnRN(finishDrag, canceled ? start : computeStart(pointer.get(), scrollOffset.get()));
       origin.set(null);
-      edgeSpeed.set(0);
+      pointer.set(null);
     },
   });
 
   // A reaction rather than onUpdate, since edge scrolling moves the block under a resting finger.
   useAnimatedReaction(
-    () => (origin.get() ? computeStart(dragDistance.get(), scrollOffset.get()) : null),
+    () => (origin.get() ? computeStart(pointer.get(), scrollOffset.get()) : null),
     (instant, previousInstant) => {
       if (instant !== null && instant !== previousInstant) {
-        top.set(withTiming(getOffsetAt(scale, instant), { duration: STEP_ANIMATION_MS }));
+        top.set(
+          withTiming(getOffsetAt(sharedScale.get(), instant), { duration: STEP_ANIMATION_MS }),
+        );
         scheduleOnRN(showStep, instant);
       }
     },

@@ -34,6 +34,7 @@ export function useDayPlan(date, today) {
   const blocks = useTaskEntries(plan?.blocks);
   const acceptedBlocks = useTaskEntries(accepted?.blocks);
   const hours = useSelector(state => selectHours(state, date, plan), shallowEqual);
+  const window = useMemo(() => getHoursInterval(date, hours, timezone), [date, hours, timezone]);
 
   const calendar = useCalendar(day);
   const excludedKeys = useSelector(selectExcludedEventKeys);
@@ -48,7 +49,7 @@ export function useDayPlan(date, today) {
     timezone,
     day,
     hours,
-    window: getHoursInterval(date, hours, timezone),
+    window,
     accepted,
     draft,
     plan,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAiAccess } from '../../context/AiAccessContext';
 import { useAdapters } from '../../context/RuntimeContext';
+import { useShowToast } from '../../context/ToastContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { acceptDraft, discardDrafts, generateDraft } from '../../store/drafts';
 import { selectRemainingCount } from '../../store/usage';
@@ -9,10 +10,14 @@ import { selectRemainingCount } from '../../store/usage';
 /** Generate, Accept and Discard for the day of dayPlan, with their progress and errors. */
 export function useDraftActions({ date, hours, accepted, draft, calendar }) {
   const dispatch = useDispatch();
+  const showToast = useShowToast();
   const { clock, haptics } = useAdapters();
   const { requestAccess, showConsent, showPaywall } = useAiAccess();
   const remainingCount = useSelector(state => selectRemainingCount(state, 'plans', clock.now()));
-  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
+  const [confirmingDraftId, setConfirmingDraftId] = useState(null);
+  // A request can outlast the day and plans that it was made for, and its error ends with them.
+  const targetKey = `${date} ${accepted?.id} ${draft?.id}`;
+  const [attemptedTargetKey, setAttemptedTargetKey] = useState(null);
 
   /** The server can refuse what the last known consent and usage allowed. */
   async function generateWithAccess(options) {
@@ -40,10 +45,13 @@ export function useDraftActions({ date, hours, accepted, draft, calendar }) {
       await dispatch(acceptDraft(draft.id, { replace }));
       haptics.playTick();
     } catch (error) {
-      if (error.code !== 'accepted_plan_exists') {
+      if (error.code === 'accepted_plan_exists') {
+        setConfirmingDraftId(draft.id);
+      } else if (error.code === 'plan_discarded') {
+        showToast({ message: 'That draft was discarded or replaced on another device' });
+      } else {
         throw error;
       }
-      setIsConfirmingReplace(true);
     }
   });
 
@@ -52,35 +60,37 @@ export function useDraftActions({ date, hours, accepted, draft, calendar }) {
     acceptance.clearError();
   }
 
+  function startAttempt(action, options) {
+    clearErrors();
+    setAttemptedTargetKey(targetKey);
+    action.run(options);
+  }
+
   return {
     generation,
     acceptance,
-    error: generation.error ?? acceptance.error,
-    isConfirmingReplace,
+    error: attemptedTargetKey === targetKey ? generation.error ?? acceptance.error : null,
+    isConfirmingReplace: draft?.id === confirmingDraftId,
     clearErrors,
     appendRemainingCount: label =>
       remainingCount === null ? label : `${label} · ${remainingCount} left`,
 
-    generate({ shouldIgnoreCalendar = false } = {}) {
-      clearErrors();
-      generation.run({ shouldIgnoreCalendar });
-    },
+    generate: options => startAttempt(generation, options),
 
     accept() {
-      clearErrors();
       if (accepted) {
-        setIsConfirmingReplace(true);
+        setConfirmingDraftId(draft.id);
       } else {
-        acceptance.run({ replace: false });
+        startAttempt(acceptance, { replace: false });
       }
     },
 
     confirmReplace() {
-      setIsConfirmingReplace(false);
-      acceptance.run({ replace: true });
+      setConfirmingDraftId(null);
+      startAttempt(acceptance, { replace: true });
     },
 
-    cancelReplace: () => setIsConfirmingReplace(false),
+    cancelReplace: () => setConfirmingDraftId(null),
 
     discard() {
       clearErrors();

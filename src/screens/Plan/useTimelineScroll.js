@@ -10,34 +10,39 @@ import {
 
 const EDGE_HEIGHT = 56;
 const MAX_SPEED_PER_MS = 0.6;
-const MIN_DRAG_DISTANCE = 8;
 
 /**
- * Returns the scroll speed in points per millisecond for a pointer at pointerY in the viewport.
- * The pointer must have moved toward the edge, so that lifting a block there scrolls nothing.
+ * @typedef {object} DragPointer
+ * @property {number} viewportY The finger's position in the viewport.
+ * @property {number} distance How far it has moved down the screen since the long press.
  */
-export function computeEdgeSpeed(pointerY, dragDistance, viewportHeight) {
+
+/**
+ * Returns the scroll speed in points per millisecond. Only the edge that the pointer has moved
+ * toward scrolls, so that a block can be dragged away from an edge.
+ * @param {DragPointer} pointer
+ */
+function computeEdgeSpeed({ viewportY, distance }, viewportHeight) {
   'worklet';
-  if (Math.abs(dragDistance) < MIN_DRAG_DISTANCE) {
-    return 0;
-  }
-  const edgeDistance = dragDistance < 0 ? pointerY : viewportHeight - pointerY;
+  const edgeDistance = distance < 0 ? viewportY : viewportHeight - viewportY;
   const depth = clamp(1 - edgeDistance / EDGE_HEIGHT, 0, 1);
-  return Math.sign(dragDistance) * depth * MAX_SPEED_PER_MS;
+  return Math.sign(distance) * depth * MAX_SPEED_PER_MS;
 }
 
 /** The timeline's scroll state. A dragged block locks it, and scrolls it through dragScroll. */
 export function useTimelineScroll(contentHeight) {
   const ref = useAnimatedRef();
   const offset = useScrollOffset(ref);
-  const edgeSpeed = useSharedValue(0);
+  /** A DragPointer, or null until the finger that holds a block has moved. */
+  const pointer = useSharedValue(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isLocked, setIsLocked] = useState(false);
+  const maxOffset = contentHeight - viewportHeight;
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const distance = edgeSpeed.get() * (timeSincePreviousFrame ?? 0);
-    if (distance !== 0) {
-      offset.set(clamp(offset.get() + distance, 0, contentHeight - viewportHeight));
+    const speed = pointer.get() ? computeEdgeSpeed(pointer.get(), viewportHeight) : 0;
+    if (speed !== 0) {
+      offset.set(clamp(offset.get() + speed * (timeSincePreviousFrame ?? 0), 0, maxOffset));
       scrollTo(ref, 0, offset.get(), false);
     }
   }, false);
@@ -45,21 +50,20 @@ export function useTimelineScroll(contentHeight) {
   const dragScroll = useMemo(
     () => ({
       offset,
-      edgeSpeed,
-      viewportHeight,
+      pointer,
       setDragActive(isActive) {
-        edgeSpeed.set(0);
         setIsLocked(isActive);
         frameCallback.setActive(isActive);
       },
     }),
-    [offset, edgeSpeed, viewportHeight, frameCallback],
+    [offset, pointer, frameCallback],
   );
 
   return {
     ref,
     offset,
-    isMeasured: viewportHeight > 0,
+    maxOffset,
+    viewportHeight,
     isLocked,
     dragScroll,
     handleLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),

@@ -41,6 +41,9 @@ export function FeedScreen() {
   });
 
   function cancelRegeneration() {
+    if (regeneration.isRunning) {
+      return;
+    }
     setIsConfirming(false);
     if (regeneration.error) {
       // A request whose answer was lost may still have replaced the link.
