@@ -54,7 +54,7 @@ export class FakeNotifier {
     fullScreen: await this.#permissions.getStatus('fullScreen'),
   });
 
-  listOsIds = async () => this.listAlerts().map(alert => alert.osId);
+  listOsIds = async () => this.#state.get().pendingAlerts.map(alert => alert.osId);
 
   showNotification = async notification => this.#deliver(notification);
 
