@@ -1,6 +1,6 @@
+import { findPrefixLength } from '../utils/sorting';
 import { HOUR_MS, MINUTE_MS, addDays, toInstant, toLocalDateTime } from './dates';
 import { getNextOccurrence, listOccurrences } from './recurrence';
-import { findPrefixLength } from './taskOrder';
 
 /**
  * @typedef {import('../adapters/schedule').Alert & {

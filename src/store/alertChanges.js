@@ -6,12 +6,12 @@ import {
   hasHabitReminder,
   hasTaskReminder,
 } from '../domain/alerts';
+import { compareStrings } from '../utils/sorting';
 import { ALERT_VERSION, selectCaptureWatch, selectScheduledAlerts } from './alerts';
 import { getEntry } from './buckets';
 import { selectIsHabitChecked } from './habits';
 import { selectAlertPermission } from './permissions';
 import { createRecordsSelector } from './records';
-import { compareStrings } from './sortedSelector';
 
 const COLLECTIONS_BY_OWNER_TYPE = { task: 'tasks', habit: 'habits' };
 const COMPARED_FIELDS = ['kind', 'title', 'body', 'fireAt'];

@@ -6,6 +6,7 @@ import {
   buildStartFields,
   findAutomaticEnd,
 } from '../domain/focusSession';
+import { compareStrings } from '../utils/sorting';
 import { getEntry } from './buckets';
 import {
   createRecord,
@@ -15,7 +16,6 @@ import {
   updateRecords,
 } from './records';
 import { recordsEdited } from './recordsReducer';
-import { compareStrings } from './sortedSelector';
 
 /** Returns the running and paused sessions, oldest first. Only a sync can make it more than one. */
 export const selectUnfinishedSessions = createRecordsSelector('focusSessions', {

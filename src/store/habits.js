@@ -1,6 +1,6 @@
 import { getLocalNow } from '../domain/dates';
+import { compareStrings } from '../utils/sorting';
 import { createRecord, createRecordsSelector, selectRecord, updateRecords } from './records';
-import { compareStrings } from './sortedSelector';
 
 /** Sorts after every HH:mm time. */
 const UNTIMED_SORT_KEY = '24:00';

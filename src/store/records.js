@@ -1,9 +1,10 @@
 import { nanoid } from 'nanoid';
 import { COLLECTIONS, normalizeRecord } from '../api/sync';
 import { removeInvalidCharacters } from '../utils/removeInvalidCharacters';
+import { compareStrings } from '../utils/sorting';
 import { getEntry } from './buckets';
 import { recordsEdited, recordsReceived } from './recordsReducer';
-import { compareStrings, createEntrySelector } from './sortedSelector';
+import { createEntrySelector } from './sortedSelector';
 import { selectClockOffsetMs } from './syncState';
 
 const compareByCreation = (first, second) => compareStrings(first.createdAt, second.createdAt);

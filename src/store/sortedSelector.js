@@ -1,26 +1,8 @@
+import { compareStrings, findSortedIndex } from '../utils/sorting';
 import { EMPTY_BUCKETS, listEntryChanges } from './buckets';
 
 /** Above this many changes, sorting again is cheaper than moving records one at a time. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 200;
-
-/** Compares by code unit, which orders ISO dates and ids. */
-export function compareStrings(first, second) {
-  return Number(first > second) - Number(first < second);
-}
-
-function findInsertionIndex(records, record, compare) {
-  let low = 0;
-  let high = records.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compare(records[middle], record) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
 
 function updateSortedRecords(records, { removed, added }, compare) {
   if (removed.length + added.length > MAX_INCREMENTAL_CHANGE_COUNT) {
@@ -32,10 +14,10 @@ function updateSortedRecords(records, { removed, added }, compare) {
   }
   const nextRecords = records.slice();
   for (const record of removed) {
-    nextRecords.splice(findInsertionIndex(nextRecords, record, compare), 1);
+    nextRecords.splice(findSortedIndex(nextRecords, record, compare), 1);
   }
   for (const record of added) {
-    nextRecords.splice(findInsertionIndex(nextRecords, record, compare), 0, record);
+    nextRecords.splice(findSortedIndex(nextRecords, record, compare), 0, record);
   }
   return nextRecords;
 }

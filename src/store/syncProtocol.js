@@ -1,7 +1,8 @@
 import { COLLECTIONS, normalizeRecord } from '../api/sync';
+import { compareStrings } from '../utils/sorting';
 import { getEntry } from './buckets';
 import { batchPushed, pagePulled } from './recordsReducer';
-import { compareStrings, createEntrySelector } from './sortedSelector';
+import { createEntrySelector } from './sortedSelector';
 import { serverTimeReceived } from './syncState';
 
 const MAX_BATCH_RECORD_COUNT = 500;
