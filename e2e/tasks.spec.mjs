@@ -90,3 +90,24 @@ test('scrolling reaches the last of 450 tasks', async ({ api, app, page }) => {
     });
   }).toPass({ intervals: [0] });
 });
+
+test('a search shows its first result however far the list was scrolled', async ({
+  api,
+  app,
+  page,
+}) => {
+  const tasks = Array.from({ length: 60 }, () => buildTask({ title: 'Call later' }));
+  await api.putRecords('/tasks', [
+    buildTask({ title: 'Call first', dueDate: getDate(0) }),
+    ...tasks,
+  ]);
+  await app.launch();
+  await page.getByRole('button', { name: 'Search tasks' }).click();
+  await page.getByRole('checkbox').nth(3).hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByRole('checkbox', { name: 'Call first' })).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('call');
+
+  await expect(page.getByRole('checkbox', { name: 'Call first' })).toBeInViewport();
+});

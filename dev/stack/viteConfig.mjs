@@ -6,7 +6,6 @@ import { ROOT_DIRECTORY } from './settings.mjs';
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'preview');
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.json'];
 const MODULE_TYPES = { '.js': 'jsx' };
-const SWIPEABLE_PATH = /react-native-gesture-handler\/.*ReanimatedSwipeable/;
 const WORKLET_SOURCE = /react-native-(reanimated|gesture-handler|worklets)|'worklet'/;
 
 async function transformWorklets(source, filename) {
@@ -26,11 +25,10 @@ const reactNativeSyntax = {
   name: 'react-native-syntax',
   enforce: 'pre',
   transform: {
-    filter: { id: [/^(?!\0|.*\/node_modules\/|.*\/build\/vite\/).*\.js(\?|$)/, SWIPEABLE_PATH] },
+    filter: { id: /^(?!\0|.*\/node_modules\/|.*\/build\/vite\/).*\.js(\?|$)/ },
     async handler(source, id) {
       const [filename] = id.split('?');
-      const hasWorklets = SWIPEABLE_PATH.test(filename) || WORKLET_SOURCE.test(source);
-      const code = hasWorklets ? await transformWorklets(source, filename) : source;
+      const code = WORKLET_SOURCE.test(source) ? await transformWorklets(source, filename) : source;
       return transformWithOxc(code, filename, { lang: 'jsx' });
     },
   },

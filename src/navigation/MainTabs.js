@@ -17,11 +17,11 @@ export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Tasks" component={TasksScreen} options={{ icon: ListChecks }} />
-      <Tab.Screen name="Plan" component={PlanScreen} options={{ icon: CalendarClock }} />
-      <Tab.Screen name="Habits" component={HabitsScreen} options={{ icon: Repeat }} />
+      <Tab.Screen name="Plan" getComponent={() => PlanScreen} options={{ icon: CalendarClock }} />
+      <Tab.Screen name="Habits" getComponent={() => HabitsScreen} options={{ icon: Repeat }} />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={{ icon: SlidersHorizontal }}
       />
     </Tab.Navigator>

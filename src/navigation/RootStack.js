@@ -17,6 +17,7 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 
+/** With Metro's inline requires, getComponent defers a screen's modules until it first opens. */
 export function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
 
@@ -25,25 +26,29 @@ export function RootStack() {
       {isSignedIn ? (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="NewTask" component={NewTaskScreen} />
-          <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
-          <Stack.Screen name="Capture" component={CaptureScreen} />
-          <Stack.Screen name="Research" component={ResearchScreen} />
+          <Stack.Screen name="NewTask" getComponent={() => NewTaskScreen} />
+          <Stack.Screen
+            name="Task"
+            getComponent={() => TaskScreen}
+            getId={({ params }) => params.taskId}
+          />
+          <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
+          <Stack.Screen name="Research" getComponent={() => ResearchScreen} />
           <Stack.Screen
             name="Focus"
-            component={FocusScreen}
+            getComponent={() => FocusScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
-          <Stack.Screen name="Habit" component={HabitScreen} />
-          <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
-          <Stack.Screen name="Feed" component={FeedScreen} />
-          <Stack.Screen name="Assistant" component={AssistantScreen} />
-          <Stack.Screen name="AiFeatures" component={AiFeaturesScreen} />
+          <Stack.Screen name="Habit" getComponent={() => HabitScreen} />
+          <Stack.Screen name="HabitEditor" getComponent={() => HabitEditorScreen} />
+          <Stack.Screen name="Feed" getComponent={() => FeedScreen} />
+          <Stack.Screen name="Assistant" getComponent={() => AssistantScreen} />
+          <Stack.Screen name="AiFeatures" getComponent={() => AiFeaturesScreen} />
         </>
       ) : (
         <>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+          <Stack.Screen name="PasswordReset" getComponent={() => PasswordResetScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { LayoutAnimation, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
@@ -17,10 +17,16 @@ import { useListedTasks } from './useListedTasks';
 
 /** The list holds this many items until the user scrolls, so its cost does not grow with the account. */
 const INITIAL_ITEM_LIMIT = 100;
+/** Points of rows rendered beyond the viewport. A keystroke can replace every rendered row. */
+const DRAW_DISTANCE = 250;
+const SEARCH_DRAW_DISTANCE = 60;
 const ROW_MOVE_ANIMATION = LayoutAnimation.create(MOTION_DURATION_MS, 'easeInEaseOut', 'opacity');
 
-/** @param {{ today: string, query: string | null }} props query is null outside a search. */
-export function TaskList({ today, query }) {
+/**
+ * Memoized, so that a keystroke renders it once, with the deferred query.
+ * @param {{ today: string, query: string | null }} props query is null outside a search.
+ */
+export const TaskList = memo(function TaskList({ today, query }) {
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
   const list = useRef(null);
@@ -45,6 +51,11 @@ export function TaskList({ today, query }) {
     () => listTaskItems(groups, { isDoneExpanded: isDoneExpanded || isSearching, itemLimit }),
     [groups, isDoneExpanded, isSearching, itemLimit],
   );
+
+  useEffect(() => {
+    list.current.scrollToTop({ animated: false });
+    setItemLimit(INITIAL_ITEM_LIMIT);
+  }, [query]);
 
   function renderItem({ item }) {
     if (item.type === 'task') {
@@ -90,6 +101,7 @@ export function TaskList({ today, query }) {
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       ListHeaderComponent={<TaskListMessage groups={groups} isSearching={isSearching} />}
+      drawDistance={query === null ? DRAW_DISTANCE : SEARCH_DRAW_DISTANCE}
       onEndReached={() => setItemLimit(Math.max(itemLimit, items.length * 2))}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -99,7 +111,7 @@ export function TaskList({ today, query }) {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: CAPTURE_BUTTONS_HEIGHT + GUTTER },

@@ -28,6 +28,8 @@ export const TaskRow = memo(function TaskRow({ taskId, today, isFirst, isLast, o
 
   const isDone = task.status === 'done';
   const isNew = Math.abs(clock.now() - Date.parse(task.createdAt)) < NEW_TASK_AGE_MS;
+  // The list reuses rows. A change of component mounts a new view, which then slides in.
+  const RowView = isNew ? SlideInView : View;
   const moveToTomorrow = () => rescheduleWithUndo(task, addDays(today, 1), 'Moved to tomorrow');
   const deleteTask = () => deleteWithUndo([task.id]);
 
@@ -43,12 +45,7 @@ export const TaskRow = memo(function TaskRow({ taskId, today, isFirst, isLast, o
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
       <SwipeActions onTomorrow={isDone ? undefined : moveToTomorrow} onDelete={deleteTask}>
-        {/* The list reuses rows, and only a newly mounted view slides in. */}
-        <Animated.View
-          key={isNew ? task.id : 'reused'}
-          entering={isNew ? SLIDE_IN : undefined}
-          style={styles.row}
-        >
+        <RowView style={styles.row}>
           {!isFirst && <View style={styles.divider} />}
           <Checkbox
             label={task.title}
@@ -68,11 +65,15 @@ export const TaskRow = memo(function TaskRow({ taskId, today, isFirst, isLast, o
               nativeEvent.actionName === 'delete' ? deleteTask() : moveToTomorrow()
             }
           />
-        </Animated.View>
+        </RowView>
       </SwipeActions>
     </View>
   );
 });
+
+function SlideInView(props) {
+  return <Animated.View entering={SLIDE_IN} {...props} />;
+}
 
 const CHECKBOX_COLUMN_WIDTH = 50;
 
