@@ -1,14 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { queueCapture, selectCaptures } from '../../src/store/captures';
-import { selectSortedTasks } from '../../src/store/tasks';
 import { addCaptureRoutes } from '../support/captureRoutes';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
-import { renderRuntime } from '../support/renderApp';
+import { getButton } from '../support/queries';
+import { renderRuntime, runAndSettle } from '../support/renderApp';
+import { listTitles } from '../support/tasks';
 
 const NOTE = 'buy milk and call the plumber';
-
-const getButton = name => screen.getByRole('button', { name });
-const listTitles = app => app.select(selectSortedTasks).map(task => task.title);
 
 async function openCapture(settleCapture, cardName) {
   const runtime = await createTestRuntime({ configureServer: addCaptureRoutes });
@@ -79,7 +77,7 @@ describe('a failed capture', () => {
     const { user, server } = await openFailure();
 
     await user.press(getButton('Retry'));
-    await act(async () => server.captures.finish([{ title: 'Buy milk' }]));
+    await runAndSettle(() => server.captures.finish([{ title: 'Buy milk' }]));
 
     expect(await screen.findByRole('heading', { name: '1 task added' })).toBeOnTheScreen();
   });
@@ -92,4 +90,16 @@ describe('a failed capture', () => {
     expect(listTitles(app)).toEqual([NOTE]);
     expect(app.select(selectCaptures)).toEqual([]);
   });
+});
+
+test('a refused memo without a transcript opens the editor, and is kept', async () => {
+  const runtime = await createTestRuntime({ user: { aiConsentAt: null } });
+  runtime.dispatch(queueCapture({ audio: { fileName: 'memo.m4a', durationSec: 5 } }));
+  const app = await renderRuntime(runtime);
+  await app.user.press(getButton('AI features are off, See options'));
+
+  await app.user.press(getButton('Add as a task'));
+
+  expect(screen.getByRole('heading', { name: 'New task' })).toBeOnTheScreen();
+  expect(app.select(selectCaptures)).toHaveLength(1);
 });

@@ -1,19 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectCaptures } from '../../src/store/captures';
-import { flushPromises } from '../support/createTestRuntime';
-import { renderApp } from '../support/renderApp';
+import { expireSession, signOut } from '../../src/store/session';
+import { getButton } from '../support/queries';
+import { renderApp, runAndSettle } from '../support/renderApp';
 
 const MIC_LABEL = 'Record a voice memo';
 
-const getButton = name => screen.getByRole('button', { name });
 const listDurations = app => app.select(selectCaptures).map(({ audio }) => audio.durationSec);
-
-function runAndSettle(action) {
-  return act(async () => {
-    action();
-    await flushPromises();
-  });
-}
 
 /** The phone is offline, so that saved recordings stay queued. */
 async function startRecording(options) {
@@ -74,6 +67,30 @@ test('leaving the app queues what was recorded', async () => {
   const app = await recordFor(9000);
 
   await runAndSettle(() => app.lifecycle.setForeground(false));
+
+  expect(listDurations(app)).toEqual([9]);
+});
+
+test('a session that expires keeps the recording for the next sign-in', async () => {
+  const app = await recordFor(9000);
+
+  await runAndSettle(() => app.dispatch(expireSession()));
+
+  expect(listDurations(app)).toEqual([9]);
+});
+
+test('signing out leaves no recording for the next user', async () => {
+  const app = await recordFor(9000);
+
+  await runAndSettle(() => app.dispatch(signOut()));
+
+  expect(listDurations(app)).toEqual([]);
+});
+
+test('a link to a note ends and queues the recording', async () => {
+  const app = await recordFor(9000);
+
+  await runAndSettle(() => app.notifier.press('voicedo://note'));
 
   expect(listDurations(app)).toEqual([9]);
 });

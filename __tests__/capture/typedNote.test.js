@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectCaptures, selectDraftText } from '../../src/store/captures';
 import { addCaptureRoutes } from '../support/captureRoutes';
-import { renderApp } from '../support/renderApp';
-
-const getButton = name => screen.getByRole('button', { name });
+import { holdRoute } from '../support/holdRoute';
+import { getButton, typeInto } from '../support/queries';
+import { advanceTimers, renderApp, runAndSettle } from '../support/renderApp';
 
 async function openNote(options) {
   const app = await renderApp({ configureServer: addCaptureRoutes, ...options });
@@ -12,7 +12,7 @@ async function openNote(options) {
 }
 
 async function submitNote({ user }, text) {
-  await fireEvent.changeText(screen.getByLabelText('Note'), text);
+  await typeInto('Note', text);
   await user.press(getButton('Add tasks'));
 }
 
@@ -31,6 +31,24 @@ test('a blank note is not queued', async () => {
   expect(app.select(selectCaptures)).toEqual([]);
 });
 
+test('a second tap while the sheet closes is ignored', async () => {
+  const app = await openNote();
+  const submitButton = getButton('Add tasks');
+  await submitNote(app, 'buy milk');
+
+  await app.user.press(submitButton);
+
+  expect(screen.queryByText('Type a note first.')).toBeNull();
+});
+
+test('a note is sent without the characters that the server refuses', async () => {
+  const app = await openNote();
+
+  await submitNote(app, 'buy\0 milk\ud83e');
+
+  expect(app.server.captures.list()).toMatchObject([{ text: 'buy milk' }]);
+});
+
 test('an oversized note names the excess and keeps its text', async () => {
   await submitNote(await openNote(), 'a'.repeat(10_005));
 
@@ -40,7 +58,7 @@ test('an oversized note names the excess and keeps its text', async () => {
 
 test('an unsent note survives a restart', async () => {
   const app = await openNote();
-  await fireEvent.changeText(screen.getByLabelText('Note'), 'buy mi');
+  await typeInto('Note', 'buy mi');
   await screen.unmount();
 
   expect((await app.relaunch()).select(selectDraftText)).toBe('buy mi');
@@ -71,6 +89,20 @@ describe('before consent', () => {
 
     expect(await screen.findByRole('button', { name: 'New task' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
+  test('a late acceptance does not answer the paywall', async () => {
+    const { user, server, recorder } = await openNote({ ...options, usage: { captures: 20 } });
+    const releaseResponses = holdRoute(server, 'PATCH /account');
+    await user.press(getButton('Accept'));
+    await user.press(getButton('Close'));
+    await advanceTimers(1000);
+    await user.press(getButton('Record a voice memo'));
+
+    await runAndSettle(releaseResponses);
+    await advanceTimers(1000);
+
+    expect(recorder.isRecording()).toBe(false);
   });
 
   test('accepting offline explains the failure', async () => {

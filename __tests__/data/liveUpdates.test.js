@@ -2,7 +2,7 @@ import { selectIsSessionExpired } from '../../src/store/session';
 import { selectIsOnline, syncNow } from '../../src/store/sync';
 import { buildTask } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
-import { listTitles, renameTask } from './taskHelpers';
+import { listTitles, renameTask } from '../support/tasks';
 
 const MAX_BACKOFF_MS = 60_000;
 

@@ -4,7 +4,7 @@ import { saveState } from '../../src/store/storage';
 import { selectHasLostData, selectSyncError, selectUnsentCount } from '../../src/store/sync';
 import { buildTask } from '../support/builders';
 import { buildRuntime, createTestRuntime, flushPromises } from '../support/createTestRuntime';
-import { listTitles, renameTask } from './taskHelpers';
+import { listTitles, renameTask } from '../support/tasks';
 
 const MAX_BACKOFF_MS = 60_000;
 

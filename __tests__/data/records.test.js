@@ -8,7 +8,7 @@ import {
 } from '../../src/store/records';
 import { buildTask } from '../support/builders';
 import { createTestRuntime } from '../support/createTestRuntime';
-import { renameTask } from './taskHelpers';
+import { renameTask } from '../support/tasks';
 
 const isOpen = task => task.status === 'open';
 const compareByDuration = (first, second) => first.durationMin - second.durationMin;

@@ -8,7 +8,7 @@ import {
 import { buildTask } from '../support/builders';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { HttpError } from '../support/HttpError';
-import { listTitles, renameTask } from './taskHelpers';
+import { listTitles, renameTask } from '../support/tasks';
 
 async function createRuntimeWithRejectedEdit() {
   const task = buildTask({ title: 'Stored' });

@@ -12,7 +12,7 @@ import { selectUnsentCount } from '../../src/store/sync';
 import { buildTask } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
 import { holdRoute } from '../support/holdRoute';
-import { listTitles, renameTask } from './taskHelpers';
+import { listTitles, renameTask } from '../support/tasks';
 
 async function signInTo(app, { user, password }) {
   await app.dispatch(signIn({ email: user.email, password }));

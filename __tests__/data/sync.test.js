@@ -10,7 +10,7 @@ import { buildHabit, buildTask } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
 import { HttpError } from '../support/HttpError';
 import { holdRoute } from '../support/holdRoute';
-import { listTitles, renameTask } from './taskHelpers';
+import { listTitles, renameTask } from '../support/tasks';
 
 const MINUTE_MS = 60_000;
 

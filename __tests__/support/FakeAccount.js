@@ -79,13 +79,11 @@ export class FakeAccount {
     );
     return {
       records: validRecords.map(getStoredRecord),
-      rejected: records
-        .filter(isRejected)
-        .map(({ id }) => ({
-          id,
-          code: this.rejectionCodes.get(id),
-          message: 'The record is rejected',
-        })),
+      rejected: records.filter(isRejected).map(({ id }) => ({
+        id,
+        code: this.rejectionCodes.get(id),
+        message: 'The record is rejected',
+      })),
     };
   }
 

@@ -1,10 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectSortedTasks, selectTask } from '../../src/store/tasks';
 import { buildTask } from '../support/builders';
-import { renderApp } from '../support/renderApp';
-
-const getButton = name => screen.getByRole('button', { name });
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+import { getButton, typeInto } from '../support/queries';
+import { renderApp, runAndSettle } from '../support/renderApp';
 
 describe('a new task', () => {
   async function openNewTask(options) {
@@ -67,7 +65,7 @@ describe('an existing task', () => {
     const { lifecycle, getTask } = await openTask();
     await typeInto('Notes', 'Ten minutes');
 
-    await act(() => lifecycle.setForeground(false));
+    await runAndSettle(() => lifecycle.setForeground(false));
 
     expect(getTask().notes).toBe('Ten minutes');
   });
@@ -97,6 +95,18 @@ describe('an existing task', () => {
     await user.press(getButton('Date, None'));
 
     await user.press(getButton('Next week'));
+
+    expect(getTask().dueDate).toBe('2027-01-11');
+  });
+
+  test('keeps a preset when Done is tapped while the sheet closes', async () => {
+    const { user, getTask } = await openTask();
+    await user.press(getButton('Date, None'));
+    const doneButton = getButton('Done');
+    await user.press(getButton('January 20, 2027'));
+    await user.press(getButton('Tomorrow'));
+
+    await user.press(doneButton);
 
     expect(getTask().dueDate).toBe('2027-01-11');
   });

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectTask } from '../../src/store/tasks';
 import { buildTask } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { getButton, getCheckbox } from '../support/queries';
+import { advanceTimers, renderApp } from '../support/renderApp';
 
-const getCheckbox = name => screen.getByRole('checkbox', { name });
 const queryCheckbox = name => screen.queryByRole('checkbox', { name });
-const getButton = name => screen.getByRole('button', { name });
 
 function runRowAction(name, actionName) {
   return fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -94,6 +93,17 @@ test('Undo restores a deleted task', async () => {
   expect(getCheckbox('Stretch')).toBeOnTheScreen();
 });
 
+test('Undo restores a task whose deletion has reached the server', async () => {
+  const task = buildTask({ title: 'Stretch', notes: 'Ten minutes' });
+  const { user, account } = await renderApp({ tasks: [task] });
+  await runRowAction('Stretch', 'delete');
+  await advanceTimers(3000);
+
+  await user.press(getButton('Undo'));
+
+  expect(account.listRecords('tasks')).toMatchObject([{ notes: 'Ten minutes', deleted: false }]);
+});
+
 test('search lists only the matching tasks, done ones included', async () => {
   const tasks = [
     buildTask({ title: 'Buy milk' }),
@@ -117,7 +127,6 @@ test('a search without matches says so', async () => {
 });
 
 test('the groups roll over at midnight with the app open', async () => {
-  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   await renderApp({
     tasks: [buildTask({ dueDate: '2027-01-11' })],
     now: Date.parse('2027-01-10T23:59:30-05:00'),
@@ -125,7 +134,7 @@ test('the groups roll over at midnight with the app open', async () => {
   });
   expect(screen.getByRole('heading', { name: 'Upcoming' })).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(31_000));
+  await advanceTimers(31_000);
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -147,5 +156,3 @@ test('an edit that the server refuses can be kept as a new task', async () => {
 
   expect(await screen.findByRole('button', { name: 'Stretch, Tomorrow' })).toBeOnTheScreen();
 });
-
-afterEach(() => jest.useRealTimers());

@@ -15,3 +15,17 @@ defineScene('notification banner', async ({ app, fakes, page }) => {
   });
   await expect(page.getByRole('button', { name: 'Notification: Call the plumber' })).toBeVisible();
 });
+
+defineScene('crash', async ({ app, page }) => {
+  await app.launch();
+  await expect(page.getByText('Nothing yet')).toBeVisible();
+  await page.evaluate(() => {
+    // React logs the error that the boundary catches, which would fail the scene.
+    console.error = () => {};
+    window.phone.adapters.device.getLocale = () => {
+      throw new Error('The locale cannot be read');
+    };
+  });
+  await page.getByRole('button', { name: 'New task' }).click();
+  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+});

@@ -20,8 +20,10 @@ export function SectionHeader({ title, count, children }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     minHeight: TOUCH_TARGET,
     paddingLeft: 2,
   },

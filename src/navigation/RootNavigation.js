@@ -1,8 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useAdapters } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 import { ToastProvider } from '../context/ToastContext';
 import { AiAccessProvider } from '../screens/Access/AiAccessProvider';
@@ -10,7 +8,6 @@ import { AlertPermissionPrompt } from '../screens/Alerts/AlertPermissionPrompt';
 import { CaptureProvider } from '../screens/Capture/CaptureProvider';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { selectSessionStatus } from '../store/session';
-import { createLinking } from './linking';
 import { RootStack } from './RootStack';
 
 function createNavigationTheme({ colors, isDark }) {
@@ -21,11 +18,9 @@ function createNavigationTheme({ colors, isDark }) {
   };
 }
 
-export function RootNavigation() {
+export function RootNavigation({ linking }) {
   const theme = useTheme();
-  const { notifier } = useAdapters();
   const sessionStatus = useSelector(selectSessionStatus);
-  const linking = useMemo(() => createLinking(notifier), [notifier]);
 
   return (
     <>
@@ -33,13 +28,14 @@ export function RootNavigation() {
       {sessionStatus === 'restoring' ? (
         <LaunchScreen />
       ) : (
+        // The key closes every toast and sheet, and reads a deferred link, when the session changes.
         <NavigationContainer
+          key={sessionStatus}
           theme={createNavigationTheme(theme)}
           linking={linking}
           fallback={<LaunchScreen />}
         >
-          {/* The key closes every toast and sheet when a session starts or ends. */}
-          <ToastProvider key={sessionStatus}>
+          <ToastProvider>
             <AiAccessProvider>
               <CaptureProvider>
                 <RootStack />

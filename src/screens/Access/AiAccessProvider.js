@@ -41,6 +41,11 @@ export function AiAccessProvider({ children }) {
     return { requestAccess, showConsent, showPaywall };
   }, [store, clock]);
 
+  // A request that a sheet started can finish after that sheet has closed and another has opened.
+  function closeSheet(isGranted) {
+    setSheet(current => (current === sheet ? { ...sheet, isGranted, isVisible: false } : current));
+  }
+
   function finishRequest() {
     setSheet(null);
     sheet.resolve(sheet.isGranted);
@@ -55,9 +60,7 @@ export function AiAccessProvider({ children }) {
         <Sheet
           quotaName={sheet.quotaName}
           isVisible={sheet.isVisible}
-          onClose={isGranted =>
-            setSheet(current => current && { ...current, isGranted, isVisible: false })
-          }
+          onClose={closeSheet}
           onHidden={finishRequest}
         />
       )}

@@ -30,7 +30,12 @@ export function ConsentSheet({ isVisible, onClose, onHidden }) {
       footer={
         <>
           <Button label="Accept" isLoading={accept.isRunning} onPress={accept.run} />
-          <Button label="Decline and add tasks by hand" variant="mutedLink" onPress={decline} />
+          <Button
+            label="Decline and add tasks by hand"
+            variant="mutedLink"
+            disabled={accept.isRunning}
+            onPress={decline}
+          />
         </>
       }
     >

@@ -10,7 +10,8 @@ export function CaptureLinkHandler() {
 
   const openCaptureInput = useEffectEvent(() => {
     navigation.setParams({ captureMode: undefined, text: undefined });
-    return captureMode === 'record' ? startRecording() : openNote(text);
+    // A parameter that the URL repeats arrives as an array.
+    return captureMode === 'record' ? startRecording() : openNote([text].flat().join('\n'));
   });
 
   useEffect(() => {

@@ -97,6 +97,10 @@ function FailureActions({ capture }) {
   }
 
   function addAsTask() {
+    if (capture.text === null) {
+      navigation.navigate('NewTask');
+      return;
+    }
     const task = dispatch(createTaskFromText(capture.text));
     navigation.replace('Task', { taskId: task.id });
     dispatch(dismissCapture(capture.id));
@@ -112,7 +116,7 @@ function FailureActions({ capture }) {
         variant={isQuotaReached ? 'link' : 'filled'}
         onPress={() => retryIfAllowed(requestAccess('captures'))}
       />
-      {capture.text !== null && <Button label="Add as a task" variant="link" onPress={addAsTask} />}
+      <Button label="Add as a task" variant="link" onPress={addAsTask} />
     </>
   );
 }

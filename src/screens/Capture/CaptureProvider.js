@@ -6,6 +6,7 @@ import { useAiAccess } from '../../context/AiAccessContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useShowToast } from '../../context/ToastContext';
 import { draftTextChanged, queueCapture, selectDraftText } from '../../store/captures';
+import { selectUser } from '../../store/session';
 import { CaptureContext } from './CaptureContext';
 import { MicrophoneProblem } from './MicrophoneProblem';
 import { NoteSheet } from './NoteSheet';
@@ -34,6 +35,11 @@ export function CaptureProvider({ children }) {
     closeRecorder();
     if (durationMs < MIN_RECORDING_MS) {
       showToast({ message: 'That was too short to save. Tap the mic and speak.' });
+      await fileStore.deleteFile(fileName);
+      return;
+    }
+    // Without an owner, the next user to sign in would get this memo.
+    if (!selectUser(store.getState())) {
       await fileStore.deleteFile(fileName);
       return;
     }
@@ -67,7 +73,7 @@ export function CaptureProvider({ children }) {
       dispatch(draftTextChanged(draftText.trim() ? `${draftText}\n${text}` : text));
     }
     if (await requestAccess('captures')) {
-      setOpenSheet('note');
+      await switchToTyping();
     }
   }
 
@@ -80,6 +86,7 @@ export function CaptureProvider({ children }) {
     return recorder.discard();
   }
 
+  /** Also ends a recording in progress, which a link to a note can interrupt. */
   function switchToTyping() {
     setOpenSheet('note');
     return recorder.durationMs < MIN_RECORDING_BEFORE_TYPING_MS

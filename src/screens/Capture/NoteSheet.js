@@ -12,6 +12,7 @@ import {
   queueCapture,
   selectDraftText,
 } from '../../store/captures';
+import { removeInvalidCharacters } from '../../utils/removeInvalidCharacters';
 
 function validateNote(text) {
   const excessLength = [...text].length - MAX_NOTE_LENGTH;
@@ -34,7 +35,7 @@ export function NoteSheet({ isVisible, onClose }) {
   }
 
   function submitNote() {
-    const text = draftText.trim();
+    const text = removeInvalidCharacters(draftText).trim();
     const validationMessage = validateNote(text);
     setErrorMessage(validationMessage);
     if (!validationMessage) {
