@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/dates';
 import { ASSISTANT_GUIDES } from '../../src/screens/Settings/assistantGuides';
 import { IOS_DIRECTORY, readFile } from '../native/support/projectFiles';
-import { renderApp } from '../support/renderApp';
+import { renderApp, runAndSettle } from '../support/renderApp';
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -13,7 +13,7 @@ async function openSettings(options) {
 test("offline in a new month, the last month's usage is not shown", async () => {
   const { clock } = await openSettings({ usage: { captures: 20 }, isOnline: false });
 
-  await act(() => clock.advance(31 * DAY_MS));
+  await runAndSettle(() => clock.advance(31 * DAY_MS));
 
   expect(screen.getByRole('progressbar', { name: 'Captures, 0 of 20' })).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildTask } from '../../dev/sampleData/records.mjs';
 
-export const RESEARCH_URL = '**/api/research';
-export const RESEARCH_TASK_TITLE = 'Fix bike brakes';
+const RESEARCH_URL = '**/api/research';
+const RESEARCH_TASK_TITLE = 'Fix bike brakes';
 
 /** Stores the task that the research tests use, and returns it. */
 export async function addResearchTask(api) {
