@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useAiAccess } from '../../context/AiAccessContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useShowToast } from '../../context/ToastContext';
+import { useAiAction } from '../../hooks/useAiAction';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { acceptDraft, discardDrafts, generateDraft } from '../../store/drafts';
 import { selectRemainingCount } from '../../store/usage';
@@ -12,32 +12,15 @@ export function useDraftActions({ date, hours, accepted, draft, calendar }) {
   const dispatch = useDispatch();
   const showToast = useShowToast();
   const { clock, haptics } = useAdapters();
-  const { requestAccess, showConsent, showPaywall } = useAiAccess();
   const remainingCount = useSelector(state => selectRemainingCount(state, 'plans', clock.now()));
   const [confirmingDraftId, setConfirmingDraftId] = useState(null);
   // A request can outlast the day and plans that it was made for, and its error ends with them.
   const targetKey = `${date} ${accepted?.id} ${draft?.id}`;
   const [attemptedTargetKey, setAttemptedTargetKey] = useState(null);
 
-  /** The server can refuse what the last known consent and usage allowed. */
-  async function generateWithAccess(options) {
-    try {
-      await dispatch(generateDraft({ date, hours, ...options }));
-    } catch (error) {
-      if (error.code !== 'quota_reached' && error.code !== 'consent_required') {
-        throw error;
-      }
-      if (await (error.code === 'quota_reached' ? showPaywall('plans') : showConsent())) {
-        await generateWithAccess(options);
-      }
-    }
-  }
-
-  const generation = useAsyncAction(async options => {
-    if (await requestAccess('plans')) {
-      await calendar.requestPermission();
-      await generateWithAccess(options);
-    }
+  const generation = useAiAction('plans', async options => {
+    await calendar.requestPermission();
+    await dispatch(generateDraft({ date, hours, ...options }));
   });
 
   const acceptance = useAsyncAction(async ({ replace }) => {
