@@ -15,8 +15,8 @@ use actix_web::{
 };
 use anyhow::Context;
 use ipnet::IpNet;
-use sqlx::{Connection, PgConnection, PgPool, postgres::PgListener};
-use tokio::task::JoinSet;
+use sqlx::{PgPool, postgres::PgListener};
+use tokio::{task::JoinSet, time::timeout};
 use utoipa_actix_web::AppExt;
 
 use crate::{
@@ -26,9 +26,14 @@ use crate::{
     database::connect_database,
     events::{self, EventBus},
     identity, mail, password_reset, request, research, routes,
+    shutdown::WorkTracker,
 };
 
-const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(30);
+const DRAIN_TIMEOUT: Duration = Duration::from_secs(30);
+/// The time after the drain for responses to reach their clients.
+const CLOSE_TIMEOUT: Duration = Duration::from_secs(5);
+/// Longer than a proxy keeps an idle connection, so the server never closes one that is being reused.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
 
 pub struct AppState {
     pub pool: PgPool,
@@ -39,6 +44,7 @@ pub struct AppState {
     pub session_keys: SessionKeys,
     pub password_hasher: PasswordHasher,
     pub events: EventBus,
+    pub work: WorkTracker,
     pub ai: Arc<dyn ai::AiBackend>,
     pub audio_budgets: captures::AudioBudgets,
     pub search: research::SearchClient,
@@ -84,6 +90,7 @@ impl Application {
             session_keys: SessionKeys::new(&config.session_secret)?,
             password_hasher: PasswordHasher::default(),
             events: EventBus::default(),
+            work: WorkTracker::default(),
             ai: ai::create_backend(environment)?,
             audio_budgets: captures::AudioBudgets::default(),
             search: research::SearchClient::from_environment(environment)?,
@@ -102,7 +109,7 @@ impl Application {
         })
     }
 
-    /// Serves until `shutdown` completes, then finishes the requests in progress.
+    /// Serves until `shutdown` completes, then finishes the requests and captures in progress.
     pub async fn run_until(self, shutdown: impl Future<Output = ()>) -> anyhow::Result<()> {
         let mut background_tasks = JoinSet::new();
         background_tasks.spawn(events::run_notifier(self.state.clone()));
@@ -118,16 +125,21 @@ impl Application {
             result = &mut server => return Ok(result??),
             () = shutdown => {}
         }
+        if timeout(DRAIN_TIMEOUT, self.state.work.drain_work())
+            .await
+            .is_err()
+        {
+            tracing::warn!("work is still in progress after {DRAIN_TIMEOUT:?}");
+        }
+        background_tasks.shutdown().await;
+        let flush_result = events::flush_outbox(&self.state).await;
+
         let stopping = server_handle.stop(true);
-        // An open socket would otherwise hold the server until SHUTDOWN_TIMEOUT.
+        // An open socket would otherwise hold the server until CLOSE_TIMEOUT.
         self.state.events.disconnect_all();
         stopping.await;
         server.await??;
-        background_tasks.shutdown().await;
-        // A pooled connection stops working with the HTTP worker that opened it.
-        let mut connection = PgConnection::connect_with(&self.state.pool.connect_options()).await?;
-        events::flush_outbox(&self.state.events, &mut connection).await?;
-        Ok(connection.close().await?)
+        flush_result
     }
 }
 
@@ -150,7 +162,8 @@ fn create_server(state: Data<AppState>, listener: TcpListener) -> std::io::Resul
     });
     Ok(server
         .disable_signals()
-        .shutdown_timeout(SHUTDOWN_TIMEOUT.as_secs())
+        .shutdown_timeout(CLOSE_TIMEOUT.as_secs())
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .tcp_nodelay(true)
         .listen(listener)?
         .run())

@@ -25,6 +25,7 @@ pub mod request;
 pub mod research;
 pub mod routes;
 pub mod scheduling;
+pub mod shutdown;
 pub mod sync;
 pub mod tasks;
 pub mod types;

@@ -1,13 +1,22 @@
 //! Starts the server with the configuration in the process environment.
 
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+mod allocator;
+
 use std::io::IsTerminal;
 
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 use voice_do_server::{app::Application, config::Environment, jobs};
 
+fn main() -> anyhow::Result<()> {
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    allocator::configure_allocator();
+    run_server()
+}
+
 #[tokio::main]
-async fn main() -> anyhow::Result<()> {
+async fn run_server() -> anyhow::Result<()> {
     let environment: Environment = std::env::vars_os()
         .map(|(name, value)| (name.display().to_string(), value.display().to_string()))
         .collect();

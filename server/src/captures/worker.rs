@@ -56,7 +56,9 @@ pub async fn commit_and_start_next(
 }
 
 fn spawn_processing(state: Data<AppState>, lease: Lease) {
+    let guard = state.work.track_work();
     tokio::spawn(async move {
+        let _guard = guard;
         if let Err(error) = process_capture(&state, &lease).await {
             tracing::warn!("a capture is retried when its lease expires: {error:#}");
         }

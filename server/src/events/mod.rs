@@ -47,6 +47,8 @@ pub struct EventBus {
     /// A set, so that equal events coalesce while they wait.
     outbox: Mutex<HashSet<(Uuid, Event)>>,
     outbox_signal: Notify,
+    /// The events that have left the outbox, until PostgreSQL confirms them.
+    unsent_batch: tokio::sync::Mutex<HashSet<(Uuid, Event)>>,
     channels: Channels,
     disconnect_sender: watch::Sender<()>,
 }
@@ -57,6 +59,7 @@ impl Default for EventBus {
             replica_id: Uuid::new_v4(),
             outbox: Mutex::default(),
             outbox_signal: Notify::new(),
+            unsent_batch: Default::default(),
             channels: Channels::default(),
             disconnect_sender: watch::Sender::default(),
         }
@@ -100,11 +103,7 @@ impl EventBus {
 
     fn publish_event(&self, user_id: Uuid, event: Event) {
         self.deliver_event(user_id, event);
-        self.enqueue_events([(user_id, event)]);
-    }
-
-    fn enqueue_events(&self, events: impl IntoIterator<Item = (Uuid, Event)>) {
-        lock(&self.outbox).extend(events);
+        lock(&self.outbox).insert((user_id, event));
         self.outbox_signal.notify_one();
     }
 

@@ -5,13 +5,13 @@ use std::time::Duration;
 use actix_web::web::Data;
 use anyhow::Context;
 use sqlx::{
-    PgExecutor, PgPool,
+    PgPool,
     postgres::{PgListener, PgPoolOptions},
 };
 use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
-use super::{Event, EventBus, lock};
+use super::{Event, lock};
 use crate::app::AppState;
 
 const CHANNEL_NAME: &str = "user_events";
@@ -25,23 +25,26 @@ const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 pub async fn run_notifier(state: Data<AppState>) {
     loop {
         state.events.outbox_signal.notified().await;
-        match flush_outbox(&state.events, &state.pool).await {
+        match flush_outbox(&state).await {
             Ok(()) => sleep(MIN_FLUSH_INTERVAL).await,
             Err(error) => {
                 tracing::warn!("{error:#}");
                 sleep(RETRY_DELAY).await;
+                state.events.outbox_signal.notify_one();
             }
         }
     }
 }
 
-/// Sends the waiting events in one statement. On failure they return to the outbox.
-pub async fn flush_outbox(bus: &EventBus, executor: impl PgExecutor<'_>) -> anyhow::Result<()> {
-    let events = std::mem::take(&mut *lock(&bus.outbox));
-    if events.is_empty() {
+/// Sends the waiting events in one statement. If it fails or is cancelled, the next call sends them.
+pub async fn flush_outbox(state: &AppState) -> anyhow::Result<()> {
+    let bus = &state.events;
+    let mut batch = bus.unsent_batch.lock().await;
+    batch.extend(lock(&bus.outbox).drain());
+    if batch.is_empty() {
         return Ok(());
     }
-    let payloads = events
+    let payloads = batch
         .iter()
         .map(|(user_id, event)| serde_json::to_string(&(bus.replica_id, user_id, event)))
         .collect::<Result<Vec<_>, _>>()?;
@@ -50,10 +53,10 @@ pub async fn flush_outbox(bus: &EventBus, executor: impl PgExecutor<'_>) -> anyh
         CHANNEL_NAME,
         &payloads
     )
-    .execute(executor)
+    .execute(&state.pool)
     .await
-    .inspect_err(|_| bus.enqueue_events(events))
     .context("cannot send events")?;
+    batch.clear();
     Ok(())
 }
 

@@ -43,7 +43,9 @@ pub async fn request_password_reset(
 
     // The lookup and the mail follow the response, so its timing reveals nothing about the address
     // and does not depend on the mail server.
+    let guard = state.work.track_work();
     tokio::spawn(async move {
+        let _guard = guard;
         if let Err(error) = send_code(&state, &mailer, &email).await {
             tracing::error!("sending a password reset code failed: {error:#}");
         }

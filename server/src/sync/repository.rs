@@ -103,6 +103,9 @@ pub async fn find_records<R: Collection>(
     user_id: Uuid,
     ids: &[RecordId],
 ) -> ApiResult<Vec<R>> {
+    if ids.is_empty() {
+        return Ok(Vec::new());
+    }
     let mut entries = find_entries::<R>(executor, user_id, ids).await?;
     let records = ids.iter().filter_map(|id| match entries.remove(id)? {
         Entry::Stored(record) => Some(record),

@@ -56,6 +56,13 @@ impl ServerProcess {
         self.log.lock().unwrap().clone()
     }
 
+    #[cfg(target_os = "linux")]
+    pub fn read_resident_mebibytes(&self) -> u64 {
+        let status = std::fs::read_to_string(format!("/proc/{}/status", self.child.id())).unwrap();
+        let mut words = status.split_once("VmRSS:").unwrap().1.split_whitespace();
+        words.next().unwrap().parse::<u64>().unwrap() / 1024
+    }
+
     /// Sends SIGTERM, and returns the exit status and the complete log.
     pub fn terminate(mut self) -> (ExitStatus, String) {
         let command = format!("kill -TERM {}", self.child.id());

@@ -62,11 +62,16 @@ impl TestSocket {
     }
 
     async fn receive_message(&mut self) -> Message {
-        loop {
-            let message = self.receive_frame().await;
-            if !message.is_ping() {
-                return message;
+        let receiving = async {
+            loop {
+                let message = self.receive_frame().await;
+                if !message.is_ping() {
+                    return message;
+                }
             }
-        }
+        };
+        timeout(WAIT_TIMEOUT, receiving)
+            .await
+            .expect("only pings before WAIT_TIMEOUT")
     }
 }
