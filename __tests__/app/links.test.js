@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { selectDraftText } from '../../src/store/captures';
-import { expireSession, signIn } from '../../src/store/session';
+import { expireSession } from '../../src/store/session';
+import { signInTo } from '../support/accounts';
 import { buildTask } from '../support/builders';
 import { getButton } from '../support/queries';
 import { advanceTimers, renderApp, runAndSettle } from '../support/renderApp';
@@ -14,10 +15,7 @@ function openUrl(url) {
   return runAndSettle(() => listener({ url }));
 }
 
-function signInAgain({ account, dispatch }) {
-  const credentials = { email: account.user.email, password: account.password };
-  return runAndSettle(() => dispatch(signIn(credentials)));
-}
+const signInAgain = app => runAndSettle(() => signInTo(app, app.account));
 
 test('pressing a notification opens its task', async () => {
   const { notifier } = await renderApp({ tasks: [TASK] });
@@ -68,6 +66,15 @@ test('a notification that is pressed during an expired session opens after the s
   await signInAgain(app);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Stretch');
+});
+
+test('a link to a task that is still loading does not call it deleted', async () => {
+  await renderApp({
+    initialUrl: TASK_URL,
+    configureServer: server => server.route('GET /tasks', () => new Promise(() => {})),
+  });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading the task' })).toBeOnTheScreen();
 });
 
 test('a link closes the sheet of the screen that it covers', async () => {

@@ -9,15 +9,11 @@ import {
   updateAccount,
 } from '../../src/store/session';
 import { selectUnsentCount } from '../../src/store/sync';
+import { signInTo } from '../support/accounts';
 import { buildTask } from '../support/builders';
 import { createTestRuntime, flushPromises } from '../support/createTestRuntime';
 import { holdRoute } from '../support/holdRoute';
 import { listTitles, renameTask } from '../support/tasks';
-
-async function signInTo(app, { user, password }) {
-  await app.dispatch(signIn({ email: user.email, password }));
-  await flushPromises();
-}
 
 function addOtherAccount(app) {
   const account = app.server.addAccount({ user: { email: 'other@example.com' } });

@@ -70,6 +70,17 @@ describe('an existing task', () => {
     expect(getTask().notes).toBe('Ten minutes');
   });
 
+  test('passes the title that is being typed to the habit editor', async () => {
+    const { user } = await openTask();
+    await typeInto('Title', 'Stretch my back');
+    const habitCard = getButton(/^Make it a habit/);
+
+    await fireEvent(habitCard, 'touchStart');
+    await user.press(habitCard);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Stretch my back');
+  });
+
   test('keeps its title when the field is emptied', async () => {
     const { user, getTask } = await openTask();
     await typeInto('Title', ' ');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectTask } from '../../src/store/tasks';
 import { buildTask } from '../support/builders';
 import { getButton, getCheckbox } from '../support/queries';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { advanceTimers, renderApp, runAndSettle } from '../support/renderApp';
 
 const queryCheckbox = name => screen.queryByRole('checkbox', { name });
 
@@ -36,6 +36,16 @@ test('a date without a time is the same date west of UTC', async () => {
   await renderApp({ tasks, timezone: 'America/Denver' });
 
   expect(getButton('Stretch, Fri, Jan 15')).toBeOnTheScreen();
+});
+
+test('a row follows a change to the 24-hour clock', async () => {
+  const tasks = [buildTask({ title: 'Stretch', dueDate: '2027-01-10', dueTime: '19:00' })];
+  const { clock, deviceState } = await renderApp({ tasks });
+
+  deviceState.update({ uses24HourClock: true });
+  await runAndSettle(() => clock.advance(0));
+
+  expect(getButton('Stretch, 19:00')).toBeOnTheScreen();
 });
 
 test('a checked task is stored as done at once', async () => {

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useOnBackground } from '../hooks/useOnBackground';
 import { TextInput } from './TextInput';
 
 /**
  * A multiline input for stored text. It calls onSave with the edited text when it loses focus,
- * when the user leaves the screen, and when the app goes to the background.
+ * when the user leaves the screen, and when the app goes to the background. ref has `saveDraft`.
  */
-export function AutosaveInput({ value, onSave, ...inputProps }) {
+export function AutosaveInput({ ref, value, onSave, ...inputProps }) {
   const [draft, setDraft] = useState(null);
   const unsavedEdit = useRef(null);
 
@@ -22,6 +22,7 @@ export function AutosaveInput({ value, onSave, ...inputProps }) {
     setDraft(null);
   }, []);
 
+  useImperativeHandle(ref, () => ({ saveDraft }), [saveDraft]);
   useOnBackground(saveDraft);
   useFocusEffect(useCallback(() => saveDraft, [saveDraft]));
 

@@ -1,4 +1,4 @@
-import { findPrefixLength } from '../utils/sorting';
+import { compareStrings, findPrefixLength } from '../utils/sorting';
 import { HOUR_MS, MINUTE_MS, addDays, toInstant, toLocalDateTime } from './dates';
 import { getNextOccurrence, listOccurrences } from './recurrence';
 
@@ -79,8 +79,8 @@ function listHabitOccurrences(habit, startDate, endDate, isHabitChecked) {
   }));
 }
 
-const compareOccurrences = ({ localDateTime: first }, { localDateTime: second }) =>
-  Number(first > second) - Number(first < second);
+const compareOccurrences = (first, second) =>
+  compareStrings(first.localDateTime, second.localDateTime);
 
 function buildOwnerAlert(occurrence, timezone, canRingAlarms) {
   const { ownerType, owner, localDateTime } = occurrence;

@@ -1,6 +1,6 @@
 import { captureChanged, captureRemoved, selectCapture } from './captures';
 import { receiveRecords } from './records';
-import { selectUser } from './session';
+import { selectHasAiConsent } from './session';
 import { saveState } from './storage';
 
 /** Statuses for which the same upload would be refused again. */
@@ -34,7 +34,7 @@ const uploadCapture =
   capture =>
   async (dispatch, getState, { api, adapters: { fileStore } }) => {
     const { id, capturedAt, timezone, text, audio } = capture;
-    if (!selectUser(getState()).aiConsentAt) {
+    if (!selectHasAiConsent(getState())) {
       dispatch(markFailed(id, 'consent_required'));
       return;
     }

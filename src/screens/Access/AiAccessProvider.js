@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { AiAccessContext } from '../../context/AiAccessContext';
 import { useAdapters } from '../../context/RuntimeContext';
-import { selectUser } from '../../store/session';
+import { selectHasAiConsent } from '../../store/session';
 import { selectRemainingCount } from '../../store/usage';
 import { PaywallSheet } from '../Paywall/PaywallSheet';
 import { ConsentSheet } from './ConsentSheet';
@@ -31,7 +31,7 @@ export function AiAccessProvider({ children }) {
     const showPaywall = quotaName => showSheet('paywall', quotaName);
 
     async function requestAccess(quotaName) {
-      if (!selectUser(store.getState()).aiConsentAt && !(await showConsent())) {
+      if (!selectHasAiConsent(store.getState()) && !(await showConsent())) {
         return false;
       }
       const remainingCount = selectRemainingCount(store.getState(), quotaName, clock.now());

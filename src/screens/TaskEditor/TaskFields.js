@@ -38,18 +38,13 @@ export function TaskFields({ task, onChange, children }) {
           value={task.dueTime && formatTime(task.dueTime)}
           onPress={openTimeSheet}
         />
-        <ChoicePicker
+        <ChoiceRow
+          icon={Bell}
           label="Reminder"
           labelsByValue={REMINDER_LABELS}
           value={task.reminder}
           onChange={reminder => onChange({ reminder })}
-        >
-          <ValueRow
-            icon={Bell}
-            label="Reminder"
-            value={task.reminder === 'none' ? null : REMINDER_LABELS[task.reminder]}
-          />
-        </ChoicePicker>
+        />
       </RowGroup>
       <ReminderNotice
         reminder={task.status === 'done' ? 'none' : task.reminder}
@@ -57,18 +52,13 @@ export function TaskFields({ task, onChange, children }) {
         time={task.dueTime}
       />
       <RowGroup>
-        <ChoicePicker
+        <ChoiceRow
+          icon={Flag}
           label="Priority"
           labelsByValue={PRIORITY_LABELS}
           value={task.priority}
           onChange={priority => onChange({ priority })}
-        >
-          <ValueRow
-            icon={Flag}
-            label="Priority"
-            value={task.priority === 'none' ? null : PRIORITY_LABELS[task.priority]}
-          />
-        </ChoicePicker>
+        />
         <ValueRow
           icon={Hourglass}
           label="Estimate"
@@ -85,5 +75,14 @@ export function TaskFields({ task, onChange, children }) {
         onClose={() => setIsEstimateOpen(false)}
       />
     </>
+  );
+}
+
+function ChoiceRow({ icon, ...pickerProps }) {
+  const { label, labelsByValue, value } = pickerProps;
+  return (
+    <ChoicePicker {...pickerProps}>
+      <ValueRow icon={icon} label={label} value={value === 'none' ? null : labelsByValue[value]} />
+    </ChoicePicker>
   );
 }

@@ -1,4 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AutosaveInput } from '../../components/AutosaveInput';
@@ -21,12 +22,19 @@ export function TaskScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { deleteWithUndo } = useTaskActions();
   const task = useSelector(state => selectTask(state, route.params.taskId));
+  const titleInput = useRef(null);
+  const notesInput = useRef(null);
 
   if (!task) {
     return <DeletedTaskScreen />;
   }
 
   const changeTask = changes => dispatch(updateTask(task.id, changes));
+
+  function saveDrafts() {
+    titleInput.current.saveDraft();
+    notesInput.current.saveDraft();
+  }
 
   function deleteTask() {
     navigation.goBack();
@@ -50,8 +58,9 @@ export function TaskScreen({ navigation, route }) {
           onChange={isDone => dispatch(setTaskDone(task.id, isDone))}
         />
         <View style={styles.inputs}>
-          <TaskTitleInput task={task} variant="sheetTitle" style={styles.input} />
+          <TaskTitleInput ref={titleInput} task={task} variant="sheetTitle" style={styles.input} />
           <AutosaveInput
+            ref={notesInput}
             aria-label="Notes"
             placeholder="Add notes"
             color="textMuted"
@@ -66,7 +75,10 @@ export function TaskScreen({ navigation, route }) {
         <TimeSpentRow task={task} />
       </TaskFields>
       <ResearchCard task={task} />
-      <MakeHabitCard task={task} />
+      {/* The habit editor copies the task as it opens, which is before the inputs lose focus. */}
+      <View onTouchStart={saveDrafts}>
+        <MakeHabitCard task={task} />
+      </View>
     </Screen>
   );
 }
