@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  taskTitle: { flexGrow: 1, flexBasis: '35%' },
+  taskTitle: { maxWidth: '100%' },
 });
