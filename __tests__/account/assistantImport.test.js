@@ -1,14 +1,10 @@
 import { selectCaptures } from '../../src/store/captures';
-import { expireSession, signIn, signOut } from '../../src/store/session';
+import { expireSession, signOut } from '../../src/store/session';
+import { signInTo } from '../support/accounts';
 import { flushPromises } from '../support/createTestRuntime';
 import { advancePastPoll, createBackgroundApp, dictateNote } from './assistantSupport';
 
 const DISK_ERROR = new Error('No space left on device');
-
-async function signInTo(app, account) {
-  await app.dispatch(signIn({ email: account.user.email, password: account.password }));
-  await flushPromises();
-}
 
 const addOtherAccount = app => app.server.addAccount({ user: { email: 'other@example.com' } });
 
