@@ -131,6 +131,7 @@ fn find_day_part_hint(chunks: &[Chunk], clause: &Clause) -> Option<DayPart> {
         .filter(|chunk| chunk.is_word())
         .find_map(|chunk| match chunk.start.word() {
             "dinner" | "supper" | "bedtime" => Some(DayPart::Evening),
+            "bed" if chunk.start.previous_word() == "to" => Some(DayPart::Night),
             "breakfast" => Some(DayPart::Morning),
             _ if chunk.start.is_at(&WAKING_PHRASES) && chunk.start.previous_word() != "the" => {
                 Some(DayPart::Morning)

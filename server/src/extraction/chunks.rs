@@ -1,6 +1,6 @@
 //! A chunk is a run of tokens with one role: a title word, a date, a request, a filler.
 
-use super::fillers::LeadIn;
+use super::lead_ins::LeadIn;
 use super::requests::Request;
 use super::schedule::{Duration, Mention, Schedule};
 use super::text::{Cursor, Token};

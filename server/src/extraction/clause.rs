@@ -3,11 +3,11 @@
 use std::ops::Range;
 
 use super::chunks::{Chunk, ChunkKind, Separator};
-use super::fillers::LeadIn;
+use super::lead_ins::LeadIn;
 use super::requests::RequestForm;
 use super::schedule::{Certainty, Schedule};
 use super::text::phrase_set;
-use super::vocabulary::{AUXILIARIES, EVENT_NOUNS, PARTICLES, is_verb};
+use super::vocabulary::{AUXILIARIES, EVENT_NOUNS, PARTICLES, is_function_word, is_verb};
 use crate::tasks::{Priority, Reminder};
 
 phrase_set!(
@@ -27,9 +27,10 @@ pub struct Clause {
     pub word_count: usize,
     /// The lead-in before the first word.
     pub lead_in: Option<LeadIn>,
+    /// The first word follows the "to" of "remind me to".
+    pub is_infinitive: bool,
     pub reminder: Option<Reminder>,
     pub priority: Option<Priority>,
-
     pub is_wake_request: bool,
     pub refers_back: bool,
     /// Everything that its mentions say, conflicts aside.
@@ -74,6 +75,10 @@ impl Clause {
                 self.has_event_noun |= EVENT_NOUNS.contains(word);
             }
             ChunkKind::LeadIn(lead_in) if !self.has_words() => self.lead_in = Some(*lead_in),
+            ChunkKind::Connective if !self.has_words() && self.reminder.is_some() => {
+                self.is_infinitive =
+                    chunk.end.previous_word() == "to" && !is_function_word(chunk.end.word());
+            }
             ChunkKind::Request(request) => {
                 // "set an alarm to remind me" is an alarm.
                 if self.reminder != Some(Reminder::Alarm) {
@@ -82,7 +87,6 @@ impl Clause {
                 self.is_wake_request |= request.form == RequestForm::Wake;
                 self.refers_back |= request.refers_back;
             }
-
             ChunkKind::Priority(priority) => self.priority = Some(*priority),
             ChunkKind::Schedule(mention) if mention.certainty > Certainty::Attributive => {
                 self.set_schedule(self.schedule.map_or(mention.schedule, |earlier| {
@@ -119,6 +123,14 @@ impl Clause {
         self.schedule != self.opening_schedule
     }
 
+    /// True for "on Friday, call Jo", and not for "remind me on Friday to call Jo".
+    pub fn opens_with_day(&self) -> bool {
+        self.reminder.is_none()
+            && self
+                .opening_schedule
+                .is_some_and(|schedule| schedule.has_day())
+    }
+
     pub fn starts_sentence(&self) -> bool {
         self.separator >= Some(Separator::Sentence)
     }
@@ -137,7 +149,7 @@ impl Clause {
             Some(LeadIn::Statement) => false,
             _ => self
                 .get_first_word(chunks)
-                .is_some_and(|word| is_verb(word.start.word())),
+                .is_some_and(|word| self.is_infinitive || is_verb(word.start.word())),
         }
     }
 

@@ -1,9 +1,13 @@
 //! Parses the words that frame a task without being part of it.
 
 use super::requests::parse_request;
+use super::schedule::corrections::skip_correction_markers;
 use super::schedule::{Context, parse_mention};
 use super::text::{Cursor, Token, phrase_set};
-use super::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS};
+use super::vocabulary::{
+    ACTION_VERBS, AUXILIARIES, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS, is_at_name,
+    is_at_phrase_end,
+};
 
 const MAX_PREAMBLE_LENGTH: usize = 12;
 
@@ -34,7 +38,11 @@ phrase_set!(
     would you mind, is it possible to, are you able to, go ahead and,
     i|i'd would? need|want|like|love you to, i was wondering if you could, if you could|can|would,
     do me a favor|favour and?, be sure to, help me to?, note to self, arrange to, how about,
-    you need|have to, you should|must"
+    you need|have to, you should|must, sometime, it's me, a? quick note|memo,
+    just a quick? note to?, i was going to say, i|i've have? got? two|three|four things,
+    when|whenever|if i get|have a|the chance|minute|moment,
+   
+    is|it's? going to be a? really? busy|hectic day|one?, is|it's? a? really? busy|hectic day"
 );
 phrase_set!(
     /// Fillers that are a clause of their own or end one.
@@ -44,9 +52,10 @@ phrase_set!(
     subscribe, i think|guess|suppose, you know, or something|whatever, and stuff,
     if you can|could|would, will|would|can|could you,
     that's about? it|all|everything for? now|today?, that is it|all|everything, that'll be all,
-    never mind, nevermind, at some point, so that? i don't|won't forget,
+    never mind, nevermind, at some point, sometime, so that? i don't|won't forget,
     so that? i do|will not forget, before i forget, i keep forgetting, so i remember,
-    set|add|save|note|mark|schedule it|that|this up|down?, write|put|jot it|that|this down,
+    set|add|save|note|mark|schedule it|that|this up|down?,
+    make sure of it|that, write|put|jot it|that|this down,
     make a note of it|that|this"
 );
 phrase_set!(
@@ -58,66 +67,19 @@ phrase_set!(
     beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
 phrase_set!(PLACEHOLDER_ACTIONS = "do|set|make|schedule it|that, get it|that done, it is, it's");
-phrase_set!(
-    OBLIGATIONS = "i|we|i'll|we'll|i've|we've|i'd|i'm|we're will|do|am|are|have|would?
-        also|really|still|just|probably|definitely|actually?
-        also|really|still|just|probably|definitely?
-        need|needs|have|got|want|ought|like|going|supposed|meant|plan|planning|intend to,
-    i|we|i've|we've|i'd|i'm also|really|still|just|probably|definitely?
-        should|must|gotta|better|wanna|gonna|shall, i|we had better, i've been meaning to,
-    i keep meaning|forgetting to, i|we mustn't|can't forget to|about?,
-    i|we must not forget to|about?, don't let me? forget to|about|that?,
-    don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that,
-    not to? forget to|about|that?, make sure to|i|we, make sure that i|we,
-    i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to,
-    it's time to, need|needs|ought to, gotta, let's, tell me to"
-);
-phrase_set!(
-    /// Obligations that need the start of a clause, since they also occur inside one.
-    OPENING_OBLIGATIONS = "have|got|want to, must|should, i|we will, i'll|we'll, try to|and,
-    time to, remember"
-);
-phrase_set!(
-    STATEMENTS = "i|we also? have got? a|an?, i've|we've also? got a|an?, i|we got a|an,
-    there's a|an, there is a|an, there will be a|an"
-);
-phrase_set!(NEEDS = "i|we also|really|still|just? need|want, i'd like, i would like");
-
-/// Words that announce a task.
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum LeadIn {
-    /// "I need to"
-    Obligation,
-    /// "I have a"
-    Statement,
-    /// "I need", which stays in the title
-    Need,
-}
-
-pub fn parse_lead_in(cursor: &mut Cursor, is_clause_start: bool) -> Option<LeadIn> {
-    if cursor.skip_phrase(&OBLIGATIONS)
-        || is_clause_start && cursor.skip_phrase(&OPENING_OBLIGATIONS)
-    {
-        Some(LeadIn::Obligation)
-    } else if cursor.skip_phrase(&STATEMENTS) {
-        Some(LeadIn::Statement)
-    } else {
-        cursor.skip_phrase(&NEEDS).then_some(LeadIn::Need)
-    }
-}
 
 pub fn skip_filler(cursor: &mut Cursor, is_clause_start: bool) -> bool {
     cursor
         .try_parse(skip_hesitation)
         .or_else(|| cursor.try_parse(skip_stutter))
+        .or_else(|| cursor.try_parse(skip_corrected_name))
         .or_else(|| cursor.try_parse(skip_closing_filler))
-        .or_else(|| {
-            cursor.try_parse(|cursor| {
-                is_clause_start
-                    .then(|| skip_preamble(cursor).or_else(|| skip_opening_filler(cursor)))?
-            })
-        })
         .is_some()
+        || is_clause_start
+            && cursor
+                .try_parse(skip_preamble)
+                .or_else(|| cursor.try_parse(skip_opening_filler))
+                .is_some()
 }
 
 fn skip_hesitation(cursor: &mut Cursor) -> Option<()> {
@@ -128,7 +90,7 @@ fn skip_hesitation(cursor: &mut Cursor) -> Option<()> {
     if is_filler_like {
         return cursor.expect_word(&["like"]);
     }
-    (!is_abbreviation).then(|| cursor.expect_phrase(&HESITATIONS))?
+    (!is_abbreviation && cursor.skip_phrase(&HESITATIONS)).then_some(())
 }
 
 /// Skips the first word of "the, the" or "I I".
@@ -141,6 +103,19 @@ fn skip_stutter(cursor: &mut Cursor) -> Option<()> {
             || PREPOSITIONS.contains(word)
             || SUBJECT_PRONOUNS.contains(word)))
     .then_some(())
+}
+
+/// Skips up to the "Tim" of "call Tom, I mean Tim".
+fn skip_corrected_name(cursor: &mut Cursor) -> Option<()> {
+    let follows_name = cursor.step_back().is_none_or(is_at_name);
+    if !is_at_name(*cursor) || follows_name {
+        return None;
+    }
+    cursor.take_word();
+    skip_correction_markers(cursor, |_| None)?;
+    let after_name = cursor.step_forward();
+    let is_object = is_at_phrase_end(after_name) && !AUXILIARIES.contains(after_name.word());
+    (is_at_name(*cursor) && is_object).then_some(())
 }
 
 /// Skips any run of polite words that leads up to a request: "I was hoping you could".
@@ -162,7 +137,7 @@ fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
             .map(|_| ());
     }
     let is_verb = cursor.word() == "wait" && matches!(cursor.step_forward().word(), "for" | "in");
-    (!is_verb).then(|| cursor.expect_phrase(&OPENING_FILLERS))?
+    (!is_verb && cursor.skip_phrase(&OPENING_FILLERS)).then_some(())
 }
 
 fn skip_closing_filler(cursor: &mut Cursor) -> Option<()> {
@@ -173,6 +148,7 @@ fn skip_closing_filler(cursor: &mut Cursor) -> Option<()> {
     );
     cursor.expect_phrase(&CLOSING_FILLERS)?;
     let ends_clause = cursor.is_at_break()
+        || cursor.is_at(&CLOSING_FILLERS)
         || matches!(
             cursor.word(),
             "and" | "please" | "thanks" | "bye" | "um" | "uh" | "oh"

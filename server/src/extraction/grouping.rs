@@ -2,7 +2,8 @@
 
 use super::chunks::{Chunk, Separator};
 use super::clause::Clause;
-use super::fillers::{LeadIn, is_non_task_word};
+use super::fillers::is_non_task_word;
+use super::lead_ins::LeadIn;
 use super::text::phrase_set;
 use super::vocabulary::{PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS, is_verb};
 use crate::tasks::Reminder;
@@ -12,6 +13,9 @@ const MAX_HEADING_LENGTH: usize = 8;
 
 phrase_set!(pub WAKING_PHRASES = "wake|get|be up, wake|wakeup|awake|waking");
 phrase_set!(BACK_REFERENCES = "it|it's|they|they're|he|he's|she|she's|because");
+phrase_set!(
+    COMMAND_WORDS = "add|set|save|note|schedule|create|put|it|this|that|an|event|entry|in|down"
+);
 phrase_set!(SLEEPING_PHRASES = "take|have? a? quick? nap, go to? sleep|bed");
 phrase_set!(
     /// Words that make a statement a task: "the rent is due", "we're out of milk".
@@ -63,7 +67,18 @@ fn is_empty(chunks: &[Chunk], clause: &Clause) -> bool {
             || chunk.get_mention().is_some()
             || chunk.is_emoji()
     });
-    !has_fields && !has_content
+    !has_fields && (!has_content || is_closing_command(chunks, clause))
+}
+
+/// True for the end of "Dentist on Friday. Please add this event."
+fn is_closing_command(chunks: &[Chunk], clause: &Clause) -> bool {
+    let mut words = chunks[clause.range.clone()]
+        .iter()
+        .filter(|chunk| chunk.is_word());
+    clause.range.start > 0
+        && clause.separator != Some(Separator::Line)
+        && clause.has_words()
+        && words.all(|word| COMMAND_WORDS.contains(word.start.word()))
 }
 
 fn belongs_to_next(

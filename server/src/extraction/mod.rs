@@ -3,7 +3,7 @@
 //! | Step | Module | Output |
 //! |---|---|---|
 //! | 1 | `text` | Tokens with normalized spelling |
-//! | 2 | `scanner`, using `schedule`, `requests`, `priority`, `fillers`, `lists` | Chunks |
+//! | 2 | `scanner`, using `schedule`, `requests`, `priority` and the other phrase parsers | Chunks |
 //! | 3 | `boundaries` | Clauses |
 //! | 4 | `grouping` | One clause for each task |
 //! | 5 | `scope` | The dates and requests that cover several tasks |
@@ -16,10 +16,11 @@ mod assembly;
 mod boundaries;
 mod chunks;
 mod clause;
+mod conjunctions;
 mod defaults;
 mod fillers;
 mod grouping;
-
+mod lead_ins;
 mod lists;
 mod priority;
 mod requests;

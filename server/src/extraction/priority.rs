@@ -2,7 +2,7 @@
 
 use super::schedule::corrections::skip_correction_markers;
 use super::text::{Cursor, phrase_set};
-use super::vocabulary::is_at_phrase_end;
+use super::vocabulary::{is_at_phrase_end, is_verb};
 use crate::tasks::Priority;
 
 phrase_set!(
@@ -33,6 +33,7 @@ pub fn parse_priority(cursor: &mut Cursor) -> Option<Priority> {
     let has_opener = cursor.skip_phrase(&OPENERS);
     let has_intensifier = cursor.skip_phrase(&INTENSIFIERS);
     cursor.skip_phrase(&INTENSIFIERS);
+    let follows_article = matches!(cursor.previous_word(), "a" | "an" | "the");
     let levels = [
         (&LOW, Priority::Low),
         (&HIGH, Priority::High),
@@ -46,7 +47,19 @@ pub fn parse_priority(cursor: &mut Cursor) -> Option<Priority> {
         *cursor = after_closer;
     }
     // In "send an urgent email", only the adjective is the priority.
-    (!has_opener && !has_intensifier || is_at_phrase_end(*cursor)).then_some(priority)
+    let modifies_noun = !is_at_phrase_end(*cursor) || follows_article && is_verb(cursor.word());
+    if (has_opener || has_intensifier) && modifies_noun {
+        return None;
+    }
+    cursor.try_parse(skip_clause_opener);
+    Some(priority)
+}
+
+/// Skips the "that I" of "it's important that I vote".
+fn skip_clause_opener(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_word(&["that"])?;
+    cursor.expect_word(&["i", "we"])?;
+    is_verb(cursor.word()).then_some(())
 }
 
 /// Parses the end of "high priority, no, low priority".

@@ -1,32 +1,29 @@
 //! Scans tokens into chunks, trying each parser in order of precedence.
 
 use super::chunks::{Chunk, ChunkKind, Separator};
-use super::fillers::{parse_lead_in, skip_filler};
-use super::lists::{LABEL_PHRASES, skip_destination, skip_list_command};
+use super::conjunctions::skip_conjunction;
+use super::fillers::skip_filler;
+use super::lead_ins::parse_lead_in;
+use super::lists::{
+    LABEL_PHRASES, skip_destination, skip_destination_pronoun, skip_list_command, skip_opening_list,
+};
 use super::priority::{parse_priority, parse_priority_correction};
 use super::requests::{Request, RequestForm, parse_request};
 use super::schedule::corrections::parse_correction;
 use super::schedule::lead_times::parse_lead_time;
 use super::schedule::{Context, Mention, Schedule, parse_mention};
 use super::text::{Cursor, Token, TokenKind, phrase_set};
-use super::vocabulary::{
-    ACTION_VERBS, DETERMINERS, FIXED_EXPRESSIONS, RETRACTIONS, is_at_object, is_at_phrase_end,
-};
+use super::vocabulary::{RETRACTIONS, skip_compound};
 use crate::tasks::Reminder;
 
 /// The most tokens in a quoted name.
 const MAX_QUOTATION_LENGTH: usize = 12;
 
 phrase_set!(
-    CONJUNCTIONS = "and|then|also|plus|but|so|oh|anyway|okay|alright, as well as,
-    after|before that, afterwards"
-);
-phrase_set!(
     /// Words that link a request to its subject.
     CONNECTIVES = "to|that|about|of|for|regarding|re, for me|us to, so that? i can?,
-    that? it's time to|for, when it's time to"
+    that? it's time to|for, when it's time to, that|which repeats|recurs"
 );
-phrase_set!(SEQUENCE_WORDS = "first|second|third|next|last, number one|two|three|four");
 phrase_set!(ANOTHER_REQUEST = "set|add|make? one|another one|more?");
 
 /// What the chunks so far mean for the next one.
@@ -93,10 +90,10 @@ impl Scanner {
     /// Tries the rules in order of precedence.
     fn parse_phrase(&mut self, cursor: &mut Cursor) -> Option<ChunkKind> {
         let is_clause_start = !self.is_in_title;
-        if cursor.skip_phrase(&FIXED_EXPRESSIONS) || cursor.skip_phrase(&RETRACTIONS) {
+        if cursor.try_parse(skip_compound).is_some() || cursor.skip_phrase(&RETRACTIONS) {
             return Some(ChunkKind::Word);
         }
-        if !self.follows_infinitive && cursor.try_parse(skip_destination).is_some() {
+        if cursor.try_parse(|cursor| self.skip_list(cursor)).is_some() {
             (self.has_destination, self.awaits_subject) = (true, is_clause_start);
             return Some(ChunkKind::Filler);
         }
@@ -136,10 +133,26 @@ impl Scanner {
         if let Some(lead_in) = parse_lead_in(cursor, is_clause_start) {
             return Some(ChunkKind::LeadIn(lead_in));
         }
-        if cursor.try_parse(skip_sequence_word).is_some() || skip_conjunction(cursor) {
+        if skip_conjunction(cursor) {
             return Some(ChunkKind::Separator(Separator::Conjunction));
         }
         (is_clause_start && cursor.skip_word(&["to"])).then_some(ChunkKind::Connective)
+    }
+
+    /// After "remind me to", a list is part of the task.
+    fn skip_list(&self, cursor: &mut Cursor) -> Option<()> {
+        if self.follows_infinitive {
+            return None;
+        }
+        cursor.try_parse(skip_destination).or_else(|| {
+            if !self.is_in_title {
+                skip_opening_list(cursor)
+            } else if self.has_destination {
+                skip_destination_pronoun(cursor)
+            } else {
+                None
+            }
+        })
     }
 
     fn parse_request(&self, cursor: &mut Cursor) -> Option<Request> {
@@ -222,23 +235,4 @@ fn skip_quotation(cursor: &mut Cursor) -> Option<()> {
         .find(|later| later.word() == "\"")?
         .step_forward();
     Some(())
-}
-
-fn skip_conjunction(cursor: &mut Cursor) -> bool {
-    let has_object = matches!(cursor.word(), "after" | "before")
-        && !is_at_phrase_end(cursor.step_forward().step_forward());
-    !has_object && cursor.skip_phrase(&CONJUNCTIONS)
-}
-
-/// Skips the "second" of "first call the bank, second pay the rent".
-fn skip_sequence_word(cursor: &mut Cursor) -> Option<()> {
-    let previous_word = cursor.previous_word();
-    let is_clause_start = cursor.step_back().is_none_or(Cursor::is_at_break)
-        || matches!(previous_word, "and" | "so" | "then" | "okay");
-    cursor.expect_phrase(&SEQUENCE_WORDS)?;
-    let is_before_task =
-        ACTION_VERBS.contains(cursor.word()) && is_at_object(cursor.step_forward());
-    (is_before_task && !DETERMINERS.contains(previous_word)
-        || is_clause_start && matches!(cursor.word(), "," | ":" | "i" | "i've"))
-    .then_some(())
 }

@@ -127,8 +127,14 @@ fn shares_request(chunks: &[Chunk], request: &Clause, task: &Clause) -> bool {
     } else {
         !request.has_trailing_schedule()
     };
+    // "remind me to call Jo at 3 and Tom at 4"
+    let omits_verb = request.has_trailing_schedule()
+        && task.has_trailing_schedule()
+        && !task.starts_with_verb(chunks)
+        && !task.has_event_noun
+        && !task.has_auxiliary;
     request.reminder == Some(Reminder::Notification)
         && !is_new_thought
         && is_parallel
-        && request.starts_with_verb(chunks) == task.starts_with_verb(chunks)
+        && (omits_verb || request.starts_with_verb(chunks) == task.starts_with_verb(chunks))
 }

@@ -17,7 +17,8 @@ phrase_set!(
     prep|print|purchase|push|refill|refund|repair|reply|research|reserve|reset|return|review|run,
     scan|schedule|scrub|set|share|sign|sort|start|stop|stretch|study|swap|swim|talk|text|transfer,
     trim|turn|update|upgrade|upload|use|vacuum|visit|vote|walk|wash|watch|wear|wipe|wish|jog,
-    chase|be|have|do|come|go|let|see|say|try|keep|thank|rsvp|download|build|delete|prune"
+    chase|be|have|do|come|go|let|see|say|try|keep|thank|rsvp|download|build|delete|prune,
+    stand|delay"
 );
 
 phrase_set!(
@@ -27,7 +28,7 @@ phrase_set!(
 );
 phrase_set!(
     PREPOSITIONAL_VERBS = "work on, head|pop|nip|swing|cycle to|into|in|over|by|round,
-    hand|log|plug|type in|into, search|shop for, touch base"
+    hand|log|plug|type|loop in|into, hand over, circle back, search|shop for, touch base"
 );
 phrase_set!(VERB_LIKE_NAMES = "mark|bill|chase|chuck");
 phrase_set!(
@@ -92,8 +93,18 @@ pub fn is_verb_after_word(chunk: &Chunk) -> bool {
         && !TIME_WORDS.contains(next.word());
     let has_prepositional_object =
         matches!(next.word(), "to" | "for" | "with") && (word == "go" || is_always_verb);
-    !chunk.start.is_capitalized()
+    (!chunk.start.is_capitalized() || opens_sentence(chunk.start))
         && (is_at_verb_object(next) || has_bare_object || has_prepositional_object)
+}
+
+/// Tells the capital of "feed the cat Buy some foil" from that of "Best Buy".
+fn opens_sentence(verb: Cursor) -> bool {
+    let next = verb.step_forward();
+    let follows_name = verb.step_back().is_some_and(Cursor::is_capitalized);
+    ACTION_VERBS.contains(verb.word())
+        && !VERB_LIKE_NAMES.contains(verb.word())
+        && !next.is_capitalized()
+        && (!follows_name || OBJECT_OPENERS.contains(next.word()))
 }
 
 /// Whether the word before `cursor` can be the last one of a task.

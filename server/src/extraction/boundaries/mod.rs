@@ -13,6 +13,8 @@ const MAX_LOOKAHEAD: usize = 16;
 pub fn split_into_clauses(chunks: &[Chunk]) -> Vec<Clause> {
     let mut clauses = Vec::new();
     let mut clause = Clause::new(0, None);
+    // An earlier clause of the sentence opened with a day, which covers `clause` too.
+    let mut has_inherited_day = false;
     while let Some(chunk) = chunks.get(clause.range.end) {
         let index = clause.range.end;
         if chunk.get_separator().is_some() {
@@ -35,6 +37,8 @@ pub fn split_into_clauses(chunks: &[Chunk]) -> Vec<Clause> {
                     separator == Some(Separator::Conjunction),
                 )
             {
+                has_inherited_day = separator < Some(Separator::Sentence)
+                    && (has_inherited_day || clause.opens_with_day());
                 clauses.push(std::mem::replace(
                     &mut clause,
                     Clause::new(index, separator),
@@ -43,7 +47,8 @@ pub fn split_into_clauses(chunks: &[Chunk]) -> Vec<Clause> {
             clause.extend_to(chunks, next_start);
         } else {
             if unseparated::starts_task(chunks, &clause) {
-                let start = unseparated::find_task_start(chunks, &clause);
+                let start = unseparated::find_task_start(chunks, &clause, has_inherited_day);
+                has_inherited_day |= clause.opens_with_day();
                 clauses.push(Clause {
                     separator: clause.separator,
                     ..Clause::from_range(chunks, clause.range.start..start)

@@ -4,7 +4,7 @@ use super::imperatives::is_verb_after_separator;
 use super::{MAX_LOOKAHEAD, preview_fragment};
 use crate::extraction::chunks::{Chunk, ChunkKind};
 use crate::extraction::clause::Clause;
-use crate::extraction::fillers::LeadIn;
+use crate::extraction::lead_ins::LeadIn;
 use crate::extraction::text::phrase_set;
 use crate::extraction::vocabulary::{
     DETERMINERS, EVENT_NOUNS, INTRANSITIVE_VERBS, LIST_VERBS, PEOPLE, PREPOSITIONS,
@@ -28,6 +28,11 @@ phrase_set!(
 phrase_set!(
     ERRANDS = "go|run|head|drive|pop|nip|walk over|down|out? to|into|by, stop|swing|drop by|at,
     go shopping"
+);
+phrase_set!(
+    /// Actions that only lead up to the next verb: "log in and pay the bill".
+    FIRST_STEPS = "go|get online|outside|upstairs|downstairs, log|sign in|on, sit down,
+    get up, go out"
 );
 
 /// Whether a new task starts at the chunk at `start`, which follows `clause` and a separator.
@@ -77,7 +82,8 @@ fn ends_bare_request(
 ) -> bool {
     let is_afterthought =
         clause.separator.is_some() && chunks[clause.range.end].start.word() == "and";
-    let is_complete = clause.schedule.is_some() && (clause.reminder.is_some() || is_afterthought);
+    let is_complete = clause.schedule.is_some() && (clause.reminder.is_some() || is_afterthought)
+        || clause.refers_back && clause.range.start > 0;
     let has_connective = chunks
         .get(next.range.start)
         .is_some_and(|chunk| matches!(chunk.kind, ChunkKind::Connective));
@@ -177,7 +183,8 @@ fn continues_task(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
         && (next.schedule.is_none() && next.word_count <= 3 || clause.reminder.is_some());
     // "go to the shop and get milk", "call the vet and make an appointment"
     let is_purpose = is_open
-        && (first_verb.start.is_at(&ERRANDS) && verb.start.is_at(&LIST_VERBS)
+        && (first_verb.start.is_at(&FIRST_STEPS) && clause.word_count == 2
+            || first_verb.start.is_at(&ERRANDS) && verb.start.is_at(&LIST_VERBS)
             || first_verb.start.is_at(&CONTACT_VERBS) && verb.start.is_at(&CONTACT_PURPOSES));
     // "remind me to shower and shave at 6"
     let is_bare_second_verb = clause.reminder.is_some() && is_open && next.word_count == 1;

@@ -5,7 +5,7 @@ use super::separated::CONTINUATIONS;
 use super::{MAX_LOOKAHEAD, preview_fragment};
 use crate::extraction::chunks::{Chunk, ChunkKind};
 use crate::extraction::clause::Clause;
-use crate::extraction::fillers::LeadIn;
+use crate::extraction::lead_ins::LeadIn;
 use crate::extraction::requests::RequestForm;
 use crate::extraction::schedule::{Certainty, Mention};
 use crate::extraction::text::phrase_set;
@@ -85,7 +85,12 @@ fn is_trailing_field(chunk: &Chunk) -> bool {
 fn starts_action_after_word(chunks: &[Chunk], clause: &Clause) -> bool {
     let chunk = &chunks[clause.range.end];
     let previous = &chunks[clause.range.end - 1];
-    if clause.word_count < 2 {
+    // "pick up" still lacks its object, and "wake up" does not.
+    let is_complete = clause.has_noun
+        || clause
+            .get_first_word(chunks)
+            .is_some_and(|word| word.start.is_at(&INTRANSITIVE_VERBS));
+    if clause.word_count < 2 || !is_complete {
         return false;
     }
     if matches!(previous.kind, ChunkKind::Filler)
@@ -123,11 +128,7 @@ fn opens_next_event(chunks: &[Chunk], clause: &Clause, mention: &Mention) -> boo
     let is_before_word = chunks
         .get(clause.range.end + 1)
         .is_some_and(|next| next.is_word() && !is_function_word(next.start.word()));
-    let has_opening_day = clause.reminder.is_none()
-        && clause
-            .opening_schedule
-            .is_some_and(|schedule| schedule.has_day());
-    has_opening_day
+    clause.opens_with_day()
         && is_before_word
         && mention.certainty == Certainty::Stated
         && mention.schedule.has_day()
@@ -157,8 +158,8 @@ fn is_independent_lead_in(chunks: &[Chunk], clause: &Clause, lead_in: LeadIn) ->
     has_subject && !is_reported && !is_relative && !is_object
 }
 
-/// A date or priority between two tasks goes to the second if the first has its own.
-pub fn find_task_start(chunks: &[Chunk], clause: &Clause) -> usize {
+/// A date or priority between two tasks goes to the second if the first already has one.
+pub fn find_task_start(chunks: &[Chunk], clause: &Clause, has_inherited_day: bool) -> usize {
     let filler_count = chunks[clause.range.clone()]
         .iter()
         .rev()
@@ -169,11 +170,20 @@ pub fn find_task_start(chunks: &[Chunk], clause: &Clause) -> usize {
     let follows_hesitation = earlier.has_words()
         && matches!(chunks[last_index - 1].kind, ChunkKind::Filler)
         && filler_count == 0;
+    // "tomorrow I need to pack and mop the floor on Sunday I need to rest"
+    let replaces_inherited_day = has_inherited_day
+        && earlier.has_words()
+        && matches!(chunks[clause.range.end].kind, ChunkKind::LeadIn(_));
     let belongs_to_next = match &chunks[last_index].kind {
         ChunkKind::Schedule(mention) => {
-            mention.schedule.has_day()
-                && mention.certainty == Certainty::Stated
-                && (follows_hesitation || earlier.competes_with(Some(mention.schedule)))
+            let competes = earlier.competes_with(Some(mention.schedule));
+            let opens_task = if mention.schedule.has_day() {
+                competes || follows_hesitation || replaces_inherited_day
+            } else {
+                // "at 5 call Jo at 6 call Sam"
+                competes && earlier.reminder.is_none() && !earlier.has_trailing_schedule()
+            };
+            mention.certainty == Certainty::Stated && opens_task
         }
         ChunkKind::Priority(_) => earlier.priority.is_some(),
         _ => false,

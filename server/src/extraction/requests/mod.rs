@@ -11,7 +11,9 @@ use crate::tasks::Reminder;
 
 phrase_set!(
     NOTIFY_PHRASES = "remind|notify|alert|ping|nudge|buzz me|us|myself again|later?,
-    remember|reminder|remainder me, remind to me, remind m|met, be|get reminded|notified|alerted,
+    remember|reminder|remainder me, remind to me, remind m|met,
+    be|get|am|i'm reminded|notified|alerted,
+   
     need|want reminding|reminded, keep me reminded|notified|alerted, give me a heads up,
     give me a nudge"
 );
@@ -19,11 +21,13 @@ phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
     WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, wake up me,
     be woken|awakened|woke up?, give me a wakeup call, give me a wake up call, a? wake up call,
-    a? wakeup call"
+    a? wakeup call, set a|my|the? wake up time"
 );
 phrase_set!(
-    BACK_REFERENCES = "about|of|for|on? it|that|this|them|then, to do it|that|this|so,
-    for|about|of that|this one|event, on? that|the day, on the same day, beforehand"
+    BACK_REFERENCES =
+        "about|of|for|on? it|that|this|them|then later?, to do it|that|this|so later?,
+    about|of|for something later?, to do something later?, for|about|of that|this one|event,
+    on? that|the day, on the same day, beforehand, for later"
 );
 
 phrase_set!(BACK_REFERENCE_ENDS = "at|on|in|for|and|please|too|later|today|tomorrow|tonight");
@@ -59,6 +63,9 @@ pub fn parse_request(cursor: &mut Cursor) -> Option<Request> {
     {
         form = RequestForm::Wake;
     }
+    if matches!(cursor.previous_word(), "me" | "myself") {
+        cursor.try_parse(skip_other_recipients);
+    }
     let refers_back = cursor.try_parse(skip_back_reference).is_some();
     Some(Request {
         reminder,
@@ -72,7 +79,6 @@ fn parse_request_phrase(cursor: &mut Cursor) -> Option<(Reminder, RequestForm)> 
         return Some((Reminder::Alarm, RequestForm::Wake));
     }
     if cursor.skip_phrase(&NOTIFY_PHRASES) || cursor.try_parse(skip_bare_notify_verb).is_some() {
-        cursor.try_parse(skip_other_recipients);
         return Some((Reminder::Notification, RequestForm::Command));
     }
     match cursor.try_parse(parse_set_command) {

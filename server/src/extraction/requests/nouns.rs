@@ -12,14 +12,16 @@ phrase_set!(
     place|get|have|need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring,
     sound|sent|sets|setting|book, turn|switch|change|reset on?, make sure that?, fix an,
     do|get|like|need|want set|create|make, configure|initiate|prepare|register|insert|include,
-    input|enter|provide|issue|plan|trigger|note|open|engage|select"
+    input|enter|provide|issue|plan|trigger|note|open|engage|select, text|email|message me"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
     NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more,
-    additional|second|calendar, wake up, wakeup"
+    additional|second|calendar, wake up, wakeup, list of"
 );
-phrase_set!(pub REMINDER_LISTS = "to|on|in my|the reminders|reminder");
+phrase_set!(
+    pub REMINDER_LISTS = "to|on|in my|the reminders|reminder, to|on|in my|the list of reminders"
+);
 phrase_set!(ALARM_NOUNS = "alarm|alarms");
 phrase_set!(NOTIFICATION_NOUNS = "reminder|reminders|notification");
 phrase_set!(CREATE_VERBS = "set|setup|create|add|make");
@@ -43,8 +45,9 @@ phrase_set!(
 );
 phrase_set!(
     NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?,
-    be|is? set up?, on|in my phone, to|that|which? will? go|goes off,
-    to|that|which will? ring|rings|sound|sounds"
+    be|is? set up?, to? be? made|created|added|scheduled, going, on|in my phone,
+    to|that|which? will? go|goes off,
+    to|that|which? will? ring|rings|sound|sounds"
 );
 
 /// Parses "add a new alarm". Of "set a gym alarm" it parses "set a", leaving "gym" for the title.
@@ -137,10 +140,9 @@ fn is_request_noun(cursor: Cursor) -> bool {
     {
         return false;
     }
-    let earlier_words =
-        std::iter::successors(cursor.step_back(), |word| word.step_back()).take(MAX_MODIFIER_COUNT);
+
     let mut has_determiner = false;
-    for earlier in earlier_words {
+    for earlier in cursor.iter_backward(MAX_MODIFIER_COUNT) {
         let word = earlier.word();
         if earlier.is_at_break()
             || REQUEST_OPENERS.contains(word)

@@ -40,7 +40,8 @@ pub fn parse_alternatives(
     while alternatives.len() < MAX_ALTERNATIVE_COUNT {
         let has_comma = next.skip_word(&[","]);
         let has_conjunction = next.skip_word(&["and"]);
-        if !has_comma && !has_conjunction {
+        // Speech lists times with no commas: "at 8am 12pm and 4pm".
+        if !has_comma && !has_conjunction && !(context.follows_request && context.follows_time) {
             break;
         }
         let has_marker = skip_repetition_marker(&mut next);

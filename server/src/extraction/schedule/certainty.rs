@@ -4,13 +4,13 @@ use super::components::SCHEDULE_PREPOSITIONS;
 use super::{Context, Day, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{
-    ACTION_VERBS, DETERMINERS, INTRANSITIVE_VERBS, PREPOSITIONS, is_at_name, is_at_phrase_end,
-    is_verb,
+    ACTION_VERBS, DETERMINERS, INTRANSITIVE_VERBS, NAMES, PREPOSITIONS, is_at_name,
+    is_at_phrase_end, is_verb,
 };
 
 phrase_set!(
     /// Words after which a date is in the past or part of another phrase.
-    BLOCKING_WORDS = "last|past|since|not|except|of|about|from|after|than|$|£|€|#"
+    BLOCKING_WORDS = "last|past|since|not|except|of|about|from|after|than|if|whether|$|£|€|#"
 );
 
 /// How surely a mention gives the time of the task, as opposed to something that the task is about.
@@ -74,7 +74,7 @@ fn judge_prepositional_mention(
     schedule: &Schedule,
 ) -> Option<Certainty> {
     match start.word() {
-        "for" if is_part_of_name(start, end) => None,
+        "for" if is_part_of_name(start, end) || start.step_forward().is_at(&NAMES) => None,
         _ if is_possessive(end) => Some(get_modifier_certainty(schedule)),
         "for" | "to" | "until" => Some(Certainty::Incidental),
         _ => Some(Certainty::Stated),
@@ -97,5 +97,7 @@ fn is_possessive(end: Cursor) -> bool {
 /// True for the date words of "Sunday Telegraph" and "The Day After Tomorrow".
 fn is_part_of_name(start: Cursor, end: Cursor) -> bool {
     let is_title = start.is_capitalized() && matches!(start.word(), "the" | "high" | "midnight");
-    is_title || end.step_back().is_some_and(Cursor::is_capitalized) && is_at_name(end)
+    let is_capitalized = end.step_back().is_some_and(Cursor::is_capitalized)
+        && !matches!(end.previous_word(), "am" | "pm");
+    is_title || is_capitalized && is_at_name(end)
 }

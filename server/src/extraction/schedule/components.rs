@@ -13,9 +13,14 @@ phrase_set!(
     pub SCHEDULE_PREPOSITIONS = "sometime|early|later|starting|beginning?
         on|at|by|for|before|from|around, at|for|by|from around|about, for at|on|in, on|by for,
     sometime|later? in|within|after|over, no later than, starting|sometime|early|later|until,
-    between|to|about|of"
+    between|to|about|of, when|once it's, when|once it is|hits|turns"
 );
 phrase_set!(FOR_THE = "for the?");
+phrase_set!(AT_END_OF_DAY = "at the? end of the? day");
+phrase_set!(APPOINTMENT_NOUNS = "appointment|appt|meeting|call|interview|haircut|taxi|cab|event");
+
+/// The most tokens from "meeting" to the number of "meeting with Dr Lee for 11".
+const MAX_APPOINTMENT_DISTANCE: usize = 6;
 
 /// `earlier` holds the components directly before this one.
 pub fn parse_component(
@@ -36,7 +41,8 @@ pub fn parse_component(
         cursor.expect_phrase(&SCHEDULE_PREPOSITIONS)?;
         let last_word = cursor.previous_word();
         cursor.try_parse(skip_hesitation);
-        let preposition = if matches!(last_word, "around" | "about") && last_word != first_word {
+        let is_approximate = matches!(last_word, "around" | "about") && last_word != first_word;
+        let preposition = if is_approximate || matches!(first_word, "when" | "once") {
             "at"
         } else {
             last_word
@@ -46,9 +52,15 @@ pub fn parse_component(
     with_preposition.or_else(|| parse_value(cursor, "", earlier, context))
 }
 
-/// Parses the end of "set an alarm for the morning".
+/// Parses the end of "set an alarm for the morning" or "remind me at the end of the day".
 fn parse_requested_day_part(cursor: &mut Cursor, context: Context) -> Option<DayPart> {
-    (context.follows_request && cursor.skip_phrase(&FOR_THE)).then_some(())?;
+    if !context.follows_request {
+        return None;
+    }
+    if cursor.skip_phrase(&AT_END_OF_DAY) {
+        return Some(DayPart::Evening);
+    }
+    cursor.expect_phrase(&FOR_THE)?;
     parse_day_part(cursor, true).filter(|_| is_day_part_end(*cursor))
 }
 
@@ -68,9 +80,10 @@ fn parse_value(
     cursor
         .try_parse(|cursor| parse_recurrence(cursor, context))
         .or_else(|| {
-            cursor.try_parse(|cursor| {
-                (preposition == "in").then(|| parse_whole_month(cursor, context.follows_request))?
-            })
+            if preposition != "in" {
+                return None;
+            }
+            cursor.try_parse(|cursor| parse_whole_month(cursor, context.follows_request))
         })
         .or_else(|| {
             cursor
@@ -78,7 +91,11 @@ fn parse_value(
         })
         .or_else(|| cursor.try_parse(|cursor| parse_relative_time(cursor, expects_duration)))
         .or_else(|| {
-            let required = get_required_evidence(preposition, earlier, context);
+            let required = if preposition == "for" && follows_appointment(*cursor) {
+                Evidence::Number
+            } else {
+                get_required_evidence(preposition, earlier, context)
+            };
             let clock = cursor.try_parse(|cursor| parse_time(cursor, required, is_announced))?;
             Some(Schedule {
                 clock: Some(clock),
@@ -120,6 +137,17 @@ fn parse_day_or_range(
         _ => true,
     };
     is_due_date.then_some(schedule)
+}
+
+/// True after "book a call with Jo for", where a number is an hour, unlike after "a table for".
+fn follows_appointment(cursor: Cursor) -> bool {
+    cursor
+        .iter_backward(MAX_APPOINTMENT_DISTANCE)
+        .take_while(|earlier| !earlier.is_at_break())
+        .any(|earlier| {
+            let next_word = earlier.step_forward().word();
+            APPOINTMENT_NOUNS.contains(earlier.word()) && matches!(next_word, "for" | "with")
+        })
 }
 
 /// "at 7" is a time, but "for 7" is one only in "set an alarm for 7".

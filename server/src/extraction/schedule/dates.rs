@@ -6,7 +6,7 @@ use super::calendar_dates::parse_calendar_date;
 use super::{Day, DayOfMonth, DayPart, Month, Schedule, WeekdaySet};
 use crate::extraction::text::numbers::starts_with_digit;
 use crate::extraction::text::{Cursor, phrase_set};
-use crate::extraction::vocabulary::{DETERMINERS, is_at_phrase_end};
+use crate::extraction::vocabulary::{AUXILIARIES, DETERMINERS, is_at_phrase_end};
 
 phrase_set!(TODAY = "later? on? today|today's");
 phrase_set!(END_OF_DAY = "the? end of the? day|today, eod|cob, close of business|play");
@@ -120,6 +120,13 @@ fn parse_relative_day(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
 }
 
 fn parse_weekday_phrase(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
+    let previous_word = cursor.previous_word();
+    if cursor.word() == "coming"
+        && (previous_word.ends_with("'s") || AUXILIARIES.contains(previous_word))
+    {
+        // The verb of "the plumber is coming Monday" belongs to the title.
+        return None;
+    }
     let is_next = cursor.skip_phrase(&NEXT);
     let is_expected = is_next || cursor.skip_phrase(&UPCOMING) || is_expected;
     let start = *cursor;

@@ -6,6 +6,7 @@ use super::dates::parse_day;
 use super::{Day, Schedule};
 use crate::extraction::text::numbers::{parse_cardinal, starts_with_digit};
 use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::is_at_phrase_end;
 
 const SECONDS_PER_DAY: f64 = 86_400.0;
 
@@ -28,13 +29,6 @@ pub enum Duration {
 
 /// Parses a duration from now. Without `is_expected`, as after "in", it must end in "from now".
 pub fn parse_relative_time(cursor: &mut Cursor, is_expected: bool) -> Option<Schedule> {
-    // "ten minutes to seven" is a clock time.
-    if cursor
-        .peek(parse_clock_form)
-        .is_some_and(|form| form.evidence == Evidence::Conclusive)
-    {
-        return None;
-    }
     let has_article = cursor.word() == "the";
     cursor.skip_phrase(&APPROXIMATIONS);
     let duration = parse_duration(cursor).filter(|_| is_expected || !has_article)?;
@@ -78,11 +72,19 @@ fn parse_offset_day(cursor: &mut Cursor, days: i32) -> Option<Schedule> {
 }
 
 pub fn parse_duration(cursor: &mut Cursor) -> Option<Duration> {
+    let start = *cursor;
     // The amount of "in 10, no, 20 minutes" is corrected before its unit.
     cursor.try_parse(|cursor| {
         parse_cardinal(cursor).and_then(|_| skip_correction_markers(cursor, |_| None))
     });
     let first = parse_term(cursor)?;
+    // "ten minutes to seven" is a clock time.
+    if start
+        .peek(parse_clock_form)
+        .is_some_and(|form| form.evidence == Evidence::Conclusive)
+    {
+        return None;
+    }
     let sum = cursor.try_parse(|cursor| {
         cursor.skip_word(&["and"]);
         match (first, parse_term(cursor)?) {
@@ -102,7 +104,20 @@ pub fn parse_duration(cursor: &mut Cursor) -> Option<Duration> {
             _ => None,
         }
     });
-    sum.or(Some(first))
+    sum.or_else(|| cursor.try_parse(|cursor| add_bare_minutes(cursor, first)))
+        .or(Some(first))
+}
+
+/// Parses the end of "an hour and twenty".
+fn add_bare_minutes(cursor: &mut Cursor, hours: Duration) -> Option<Duration> {
+    let Duration::Seconds(seconds) = hours else {
+        return None;
+    };
+    let follows_hours = matches!(cursor.previous_word(), "hour" | "hours");
+    cursor.expect_word(&["and"])?;
+    let minutes = parse_cardinal(cursor).filter(|minutes| (5..60).contains(minutes))?;
+    (follows_hours && is_at_phrase_end(*cursor))
+        .then_some(Duration::Seconds(seconds + 60 * i64::from(minutes)))
 }
 
 /// Parses one amount and its unit.
@@ -177,6 +192,8 @@ fn parse_amount(cursor: &mut Cursor) -> Option<f64> {
         return Some(number.into());
     }
     let word = cursor.take_word();
-    (starts_with_digit(word) && word.len() <= 5 && word.contains('.'))
-        .then(|| word.parse().ok().filter(|amount| *amount < 100.0))?
+    if !starts_with_digit(word) || word.len() > 5 || !word.contains('.') {
+        return None;
+    }
+    word.parse().ok().filter(|amount| *amount < 100.0)
 }

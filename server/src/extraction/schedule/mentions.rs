@@ -5,12 +5,19 @@ use std::ops::Range;
 use super::alternatives::{parse_alternatives, skip_repetition_marker};
 use super::certainty::{Certainty, judge_certainty};
 use super::components::parse_component;
+use super::openers::can_open_schedule;
 use super::recurrence::is_recurrence_word;
 use super::{Day, Schedule};
-use crate::extraction::text::Cursor;
+use crate::extraction::text::{Cursor, phrase_set};
 
 /// Bounds the work for a note that repeats one date.
 const MAX_COMPONENT_COUNT: usize = 8;
+
+phrase_set!(
+    TIME_ZONES = "est|edt|cst|cdt|mst|mdt|pst|pdt|gmt|bst|utc|cet|cest|ist|aest,
+    eastern|central|mountain|pacific standard? time"
+);
+phrase_set!(INSTEAD_OF = "instead of, rather than");
 
 /// What the words before a mention say about it.
 #[derive(Clone, Copy, Default)]
@@ -36,12 +43,17 @@ pub struct Mention {
 }
 
 pub fn parse_mention(cursor: &mut Cursor, context: Context) -> Option<Mention> {
+    if !can_open_schedule(cursor.word()) {
+        return None;
+    }
     let start = *cursor;
     let (mut schedule, mut kept_tokens) = parse_components(cursor, context)?;
     let certainty = judge_certainty(start, *cursor, &schedule, context)?;
-    if matches!(start.word(), "to" | "until") && certainty == Certainty::Incidental {
+    // The time is read as local, so the title keeps it with its zone.
+    if schedule.clock.is_some() && cursor.skip_phrase(&TIME_ZONES) {
         kept_tokens = 0..start.slice_to(*cursor).len();
     }
+    cursor.try_parse(|cursor| skip_replaced_value(cursor, context));
     let alternatives = parse_alternatives(cursor, &mut schedule, context);
     Some(Mention {
         schedule,
@@ -49,6 +61,16 @@ pub fn parse_mention(cursor: &mut Cursor, context: Context) -> Option<Mention> {
         certainty,
         kept_tokens,
     })
+}
+
+/// Skips the end of "at 6 instead of 7".
+fn skip_replaced_value(cursor: &mut Cursor, context: Context) -> Option<()> {
+    cursor.expect_phrase(&INSTEAD_OF)?;
+    let context = Context {
+        follows_time: true,
+        ..context
+    };
+    parse_components(cursor, context).map(|_| ())
 }
 
 /// Parses adjacent components that fit together. Also returns the token offsets of any recurrence.

@@ -16,6 +16,7 @@ mod mentions;
 mod months;
 mod named_dates;
 mod numeric_dates;
+mod openers;
 mod recurrence;
 pub mod resolution;
 pub mod selection;

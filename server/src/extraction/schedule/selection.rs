@@ -23,7 +23,11 @@ pub fn select_schedule(chunks: &[Chunk], is_event: bool, today: Date) -> Selecti
         .enumerate()
         .filter_map(|(index, chunk)| Some((index, chunk.get_mention()?)))
         .collect();
-    mentions.sort_by_key(|(_, mention)| std::cmp::Reverse(mention.certainty));
+    // In "call Jo tomorrow, no, call her today", the restated task has the date.
+    let last_retraction = chunks.iter().rposition(Chunk::is_retraction);
+    mentions.sort_by_key(|(index, mention)| {
+        std::cmp::Reverse((mention.certainty, Some(*index) > last_retraction))
+    });
 
     let mut selection = Selection::default();
     if let Some((&(primary_index, primary), others)) = mentions.split_first()

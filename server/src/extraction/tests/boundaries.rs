@@ -148,3 +148,43 @@ fn a_dated_event_and_the_obligation_that_follows_from_it_are_two_tasks() {
         &["2027-01-15", ""],
     );
 }
+
+#[test]
+fn a_capitalized_verb_starts_a_task_where_the_period_is_missing() {
+    assert_titles(
+        "Feed the cat Wash the bowls",
+        &["Feed the cat", "Wash the bowls"],
+    );
+}
+
+#[test]
+fn a_capitalized_verb_in_a_name_starts_no_task() {
+    assert_unchanged(&["Send Chase the file", "Return the cable to Best Buy"]);
+}
+
+#[test]
+fn a_compound_ends_before_the_object_of_its_last_word() {
+    assert_titles(
+        "check the oil change the filter",
+        &["Check the oil", "Change the filter"],
+    );
+}
+
+#[test]
+fn an_action_that_only_leads_up_to_the_next_verb_is_no_task() {
+    assert_unchanged(&["Go online and pay the toll"]);
+}
+
+#[test]
+fn a_command_to_add_the_event_is_no_task() {
+    assert_titles("Choir on Friday. Please add this event.", &["Choir"]);
+    assert_titles("Calendar, add choir on Friday", &["Choir"]);
+}
+
+#[test]
+fn a_second_opening_date_in_unpunctuated_speech_covers_the_task_after_it() {
+    assert_dues(
+        "tomorrow I need to wax the skis and mop the floor on Friday I need to vote",
+        &["2027-01-11", "2027-01-11", "2027-01-15"],
+    );
+}

@@ -174,3 +174,13 @@ fn a_part_of_a_named_day_is_on_that_day() {
         ("rake leaves by end of day Friday", "2027-01-15"),
     ]);
 }
+
+#[test]
+fn a_restated_task_keeps_the_last_date() {
+    assert_due(&[("call Jo tomorrow, no, call her today", "2027-01-10")]);
+}
+
+#[test]
+fn a_date_that_is_the_subject_of_a_question_sets_no_field() {
+    assert_unchanged(&["Ask Ben if Friday works"]);
+}

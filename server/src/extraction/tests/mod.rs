@@ -8,6 +8,7 @@ mod properties;
 mod requests;
 mod times;
 mod titles;
+mod typed_text;
 
 use jiff::ZonedDateTime;
 

@@ -156,3 +156,19 @@ fn a_corrected_priority_keeps_the_last_value() {
 fn a_priority_word_in_a_name_sets_no_priority() {
     assert_priority(&["go to urgent care"], Priority::None);
 }
+
+#[test]
+fn a_request_that_refers_back_does_not_cover_the_next_task() {
+    assert_eq!(
+        list_reminders("vote at 5 set an alarm for that and buy rice"),
+        [Reminder::Alarm, Reminder::None]
+    );
+}
+
+#[test]
+fn a_request_covers_a_second_task_that_omits_the_verb() {
+    assert_eq!(
+        list_reminders("remind me to call Jo at 3 and Ida at 4"),
+        [Reminder::Notification; 2]
+    );
+}

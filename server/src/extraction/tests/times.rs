@@ -172,3 +172,37 @@ fn times_typed_without_spaces_are_understood() {
         ("swim tomorrow/6a", "2027-01-11 06:00"),
     ]);
 }
+
+#[test]
+fn a_number_after_for_is_an_hour_only_for_an_appointment() {
+    assert_due(&[
+        (
+            "schedule a call with Ida for 11 tomorrow",
+            "2027-01-11 11:00",
+        ),
+        ("book a table for 4 tomorrow", "2027-01-11"),
+    ]);
+}
+
+#[test]
+fn minutes_after_hours_need_no_unit() {
+    assert_due(&[("alarm in an hour and twenty", "2027-01-10 11:20")]);
+}
+
+#[test]
+fn a_replaced_time_is_ignored() {
+    assert_due(&[("set my alarm for 6pm instead of 7", "2027-01-10 18:00")]);
+}
+
+#[test]
+fn a_reminder_at_the_end_of_the_day_is_in_the_evening() {
+    assert_due(&[(
+        "remind me at the end of the day to lock up",
+        "2027-01-10 18:00",
+    )]);
+}
+
+#[test]
+fn an_hour_for_going_to_bed_is_at_night() {
+    assert_due(&[("go to bed at 11", "2027-01-10 23:00")]);
+}

@@ -92,3 +92,32 @@ fn a_long_list_overflows_into_notes_that_are_no_longer_than_the_note() {
     assert!(notes.ends_with("figs\nfigs"));
     assert!(notes.len() <= text.len());
 }
+
+#[test]
+fn a_title_keeps_a_date_that_completes_its_verb() {
+    assert_titles("move the call to Friday", &["Move the call to Friday"]);
+    assert_titles(
+        "tell Ida the vote is on Friday",
+        &["Tell Ida the vote is on Friday"],
+    );
+}
+
+#[test]
+fn a_title_keeps_a_time_that_names_a_zone() {
+    assert_titles("remind me at 5pm EST to dial in", &["Dial in at 5pm EST"]);
+}
+
+#[test]
+fn a_title_keeps_a_priority_word_that_describes_its_object() {
+    assert_titles("make an urgent call", &["Make an urgent call"]);
+}
+
+#[test]
+fn a_title_keeps_the_verb_of_a_journey() {
+    assert_titles("I am going to Oslo on Friday", &["Going to Oslo"]);
+}
+
+#[test]
+fn a_corrected_name_keeps_the_last_value() {
+    assert_titles("call Tom, I mean Tim, tomorrow", &["Call Tim"]);
+}

@@ -18,6 +18,7 @@ impl<'a> Cursor<'a> {
     }
 
     /// The current normalized word, or "" at the end.
+    #[inline]
     pub fn word(self) -> &'a str {
         self.token().map_or("", |token| &token.word)
     }
@@ -49,6 +50,11 @@ impl<'a> Cursor<'a> {
             .take_while(|cursor| cursor.token().is_some_and(|token| !token.ends_sentence()))
     }
 
+    /// The positions before this one, nearest first, up to `limit` tokens.
+    pub fn iter_backward(self, limit: usize) -> impl Iterator<Item = Self> {
+        std::iter::successors(self.step_back(), |cursor| cursor.step_back()).take(limit)
+    }
+
     /// Whether the current token is punctuation, a symbol or the end of the text.
     pub fn is_at_break(self) -> bool {
         self.token()
@@ -59,11 +65,13 @@ impl<'a> Cursor<'a> {
         self.token().is_some_and(Token::is_capitalized)
     }
 
+    #[inline]
     pub fn is_at(self, phrases: &PhraseSet) -> bool {
         phrases.match_prefix(&self.tokens[self.index..]).is_some()
     }
 
     /// Advances one token and returns its word.
+    #[inline]
     pub fn take_word(&mut self) -> &'a str {
         let word = self.word();
         *self = self.step_forward();
@@ -71,6 +79,7 @@ impl<'a> Cursor<'a> {
     }
 
     /// Advances one token if it is one of `words`.
+    #[inline]
     pub fn skip_word(&mut self, words: &[&str]) -> bool {
         let is_match = words.contains(&self.word());
         self.index += usize::from(is_match);
@@ -78,6 +87,7 @@ impl<'a> Cursor<'a> {
     }
 
     /// Advances past the longest phrase of `phrases`, if one starts here.
+    #[inline]
     pub fn skip_phrase(&mut self, phrases: &PhraseSet) -> bool {
         let length = phrases.match_prefix(&self.tokens[self.index..]);
         self.index += length.unwrap_or(0);
@@ -90,6 +100,7 @@ impl<'a> Cursor<'a> {
     }
 
     /// [`Self::skip_phrase`] for use with `?`.
+    #[inline]
     pub fn expect_phrase(&mut self, phrases: &PhraseSet) -> Option<()> {
         self.skip_phrase(phrases).then_some(())
     }

@@ -1,6 +1,6 @@
 //! Removes the bullets, checkboxes and numbering of typed lists.
 
-use super::Token;
+use super::{Token, is_space};
 
 const BULLETS: [char; 16] = [
     '-', '*', '+', '>', '–', '—', '•', '·', '◦', '▪', '‣', '●', '☐', '☑', '✓', '□',
@@ -8,11 +8,15 @@ const BULLETS: [char; 16] = [
 
 /// Returns `line` without a leading bullet, checkbox or item number.
 pub fn strip_bullet(line: &str) -> &str {
-    let line = line.trim_start().trim_start_matches(BULLETS).trim_start();
+    let line =
+        line.trim_start_matches(|character| is_space(character) || BULLETS.contains(&character));
     let line = ["[ ]", "[]"]
         .iter()
         .find_map(|checkbox| line.strip_prefix(checkbox))
         .unwrap_or(line);
+    if let [b'a'..=b'z' | b'A'..=b'Z', b')', b' ', ..] = line.as_bytes() {
+        return &line["a) ".len()..];
+    }
     let after_digits = line.trim_start_matches(|c: char| c.is_ascii_digit());
     let digit_count = line.len() - after_digits.len();
     match after_digits.strip_prefix(['.', ')']) {

@@ -78,7 +78,10 @@ pub fn starts_with_digit(word: &str) -> bool {
 
 /// Parses one to four digits.
 pub fn parse_digits(word: &str) -> Option<i32> {
-    (starts_with_digit(word) && word.len() <= 4).then(|| word.parse().ok())?
+    if !starts_with_digit(word) || word.len() > 4 {
+        return None;
+    }
+    word.parse().ok()
 }
 
 /// Parses "25" or "twenty five".

@@ -17,6 +17,8 @@ macro_rules! phrase_set {
 }
 pub(crate) use phrase_set;
 
+const FILTER_BIT_COUNT: usize = 512;
+
 #[derive(Clone)]
 struct Slot {
     words: Vec<&'static str>,
@@ -24,8 +26,8 @@ struct Slot {
 }
 
 pub struct PhraseSet {
-    /// The union of [`compute_word_bit`] over the first words. It rejects most words unhashed.
-    first_word_bits: u128,
+    /// One bit at [`compute_bit_index`] for each first word. It rejects most words unhashed.
+    first_word_bits: [u64; FILTER_BIT_COUNT / 64],
     /// For each word that can start a phrase, the slots that can follow it.
     tails_by_first_word: FxHashMap<&'static str, Vec<Vec<Slot>>>,
 }
@@ -45,32 +47,45 @@ impl PhraseSet {
                 }
             }
         }
-        let first_word_bits = tails_by_first_word
+        let mut first_word_bits = [0; FILTER_BIT_COUNT / 64];
+        for bit_index in tails_by_first_word
             .keys()
-            .fold(0, |bits, word| bits | compute_word_bit(word));
+            .map(|word| compute_bit_index(word))
+        {
+            first_word_bits[bit_index / 64] |= 1 << (bit_index % 64);
+        }
         Self {
             first_word_bits,
             tails_by_first_word,
         }
     }
 
-    #[inline]
-    fn find_tails(&self, word: &str) -> Option<&Vec<Vec<Slot>>> {
-        (self.first_word_bits & compute_word_bit(word) != 0)
-            .then(|| self.tails_by_first_word.get(word))?
-    }
-
     /// Returns whether `word` alone is a phrase of this set.
+    #[inline]
     pub fn contains(&self, word: &str) -> bool {
-        self.find_tails(word)
-            .is_some_and(|tails| tails.iter().any(|tail| match_slots(tail, &[]).is_some()))
+        self.may_start_with(word) && self.match_phrase(word, &[]).is_some()
     }
 
     /// Returns the token count of the longest phrase at the start of `tokens`.
     #[inline]
     pub fn match_prefix(&self, tokens: &[Token]) -> Option<usize> {
         let (first, rest) = tokens.split_first()?;
-        let tails = self.find_tails(&first.word)?;
+        if !self.may_start_with(&first.word) {
+            return None;
+        }
+        self.match_phrase(&first.word, rest)
+    }
+
+    #[inline]
+    fn may_start_with(&self, word: &str) -> bool {
+        let bit_index = compute_bit_index(word);
+        self.first_word_bits[bit_index / 64] & (1 << (bit_index % 64)) != 0
+    }
+
+    /// Not inlined, so that the check in its callers is small enough to be.
+    #[inline(never)]
+    fn match_phrase(&self, first_word: &str, rest: &[Token]) -> Option<usize> {
+        let tails = self.tails_by_first_word.get(first_word)?;
         let tail_length = tails
             .iter()
             .filter_map(|tail| match_slots(tail, rest))
@@ -79,11 +94,11 @@ impl PhraseSet {
     }
 }
 
-/// Maps the first byte and the length of `word` to one bit.
+/// Maps the first byte and the length of `word` to an index below [`FILTER_BIT_COUNT`].
 #[inline]
-fn compute_word_bit(word: &str) -> u128 {
+fn compute_bit_index(word: &str) -> usize {
     let first_byte = word.bytes().next().map_or(0, usize::from);
-    1 << ((first_byte + 27 * word.len()) % 128)
+    (first_byte + 32 * word.len()) % FILTER_BIT_COUNT
 }
 
 fn parse_slot(source: &'static str) -> Slot {

@@ -2,6 +2,11 @@
 
 use std::borrow::Cow;
 
+/// The typographic apostrophes, and the accent keys that people type in their place.
+pub const APOSTROPHES: [char; 6] = ['\'', '’', '‘', 'ʼ', '´', '`'];
+/// The hyphen-minus, and the hyphens that word processors replace it with.
+pub const HYPHENS: [char; 3] = ['-', '\u{2010}', '\u{2011}'];
+
 /// Words long enough that anything one edit away is a misspelling of them.
 const FUZZY_WORDS: [&str; 16] = [
     "tomorrow",
@@ -23,16 +28,15 @@ const FUZZY_WORDS: [&str; 16] = [
 ];
 
 pub fn normalize_word(text: &str) -> Cow<'_, str> {
-    let word: Cow<str> = if text
-        .bytes()
-        .all(|byte| byte.is_ascii() && !byte.is_ascii_uppercase())
-    {
+    let is_plain = text.is_ascii() && !text.contains('`');
+    let word: Cow<str> = if is_plain && !text.bytes().any(|byte| byte.is_ascii_uppercase()) {
         text.into()
-    } else if text.is_ascii() {
+    } else if is_plain {
         text.to_ascii_lowercase().into()
     } else {
         text.to_lowercase()
-            .replace(['’', '‘'], "'")
+            .replace(APOSTROPHES, "'")
+            .replace(HYPHENS, "-")
             .replace(['“', '”'], "\"")
             .replace('–', "-")
             .into()

@@ -4,7 +4,7 @@ use std::borrow::Cow;
 
 use super::list_markers::{replace_inline_numbering, strip_bullet};
 use super::phrase_set;
-use super::spelling::normalize_word;
+use super::spelling::{HYPHENS, normalize_word};
 use super::words::{measure_word, starts_with_capitalized_word};
 use crate::extraction::vocabulary::can_open_sentence;
 
@@ -82,14 +82,18 @@ pub fn tokenize(text: &str) -> Vec<Token<'_>> {
             );
         }
     }
-    let starts_with_item = text.starts_with("1. ") || text.starts_with("1)");
+    let content = text.trim_start_matches(is_space);
+    let starts_with_item = content.starts_with("1. ") || content.starts_with("1)");
     replace_inline_numbering(tokens, starts_with_item)
 }
 
 pub fn is_space(character: char) -> bool {
     character.is_whitespace()
         || character.is_control()
-        || matches!(character, '\u{200b}' | '\u{feff}')
+        || matches!(
+            character,
+            '\u{200b}' | '\u{200e}' | '\u{200f}' | '\u{2060}' | '\u{feff}'
+        )
 }
 
 /// Appends the tokens of `field`, a run of characters with no space.
@@ -119,14 +123,14 @@ fn push_field<'a>(tokens: &mut Vec<Token<'a>>, field: &'a str, offset: usize, ne
         });
         rest = &rest[length..];
         if kind == TokenKind::Word
-            && rest.starts_with('-')
-            && rest[1..].starts_with(char::is_alphabetic)
+            && let Some(after_hyphen) = rest.strip_prefix(HYPHENS)
+            && after_hyphen.starts_with(char::is_alphabetic)
         {
             // The hyphen of "twenty-five" stays in the source text and is no token.
             let token = tokens.last_mut().expect("a token was pushed above");
             let start = field.len() - rest.len() - length;
-            token.text = &field[start..=start + length];
-            rest = &rest[1..];
+            token.text = &field[start..field.len() - after_hyphen.len()];
+            rest = after_hyphen;
         }
     }
 }
@@ -136,7 +140,12 @@ fn is_abbreviation(text: &str, word: &str, next_field: &str) -> bool {
     if TITLE_ABBREVIATIONS.contains(word) {
         return true;
     }
-    if !is_initial && !ABBREVIATIONS.contains(word) {
+    // "U.S"
+    let is_initialism = word.contains('.')
+        && word
+            .split('.')
+            .all(|part| part.len() == 1 && part.starts_with(char::is_alphabetic));
+    if !is_initial && !is_initialism && !ABBREVIATIONS.contains(word) {
         return false;
     }
     let next_word = normalize_word(next_field.trim_end_matches(|c: char| !c.is_alphanumeric()));
@@ -156,7 +165,9 @@ fn measure_punctuation(text: &str, first: char, has_space_before: bool) -> (usiz
         }
         '.' | '!' | '?' | ';' => (measure_run(&['.', '!', '?', ';']), TokenKind::SentenceEnd),
         ',' | ':' | '…' | '—' => (first.len_utf8(), TokenKind::Pause),
-        '-' | '–' if has_space_before && measure_run(&['-', '–']) == text.len() => {
+        '-' | '–' | '/' | '|'
+            if has_space_before && measure_run(&['-', '–', first]) == text.len() =>
+        {
             (text.len(), TokenKind::Pause)
         }
         _ => (first.len_utf8(), TokenKind::Symbol),

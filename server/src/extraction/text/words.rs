@@ -2,7 +2,7 @@
 
 use super::numbers::{is_number_word, starts_with_digit};
 use super::phrase_set;
-use super::spelling::normalize_word;
+use super::spelling::{APOSTROPHES, HYPHENS, normalize_word};
 use crate::extraction::vocabulary::TIME_WORDS;
 
 /// Longer runs, in bytes, become several tokens, which keeps tokenizing linear.
@@ -40,7 +40,7 @@ fn find_missing_space(run: &str) -> Option<usize> {
         let index = run.find(|character: char| {
             !character.is_ascii_digit() && !matches!(character, ':' | '.')
         })?;
-        let suffix = normalize_word(run[index..].split('-').next()?);
+        let suffix = normalize_word(run[index..].split(HYPHENS).next()?);
         return (NUMBER_SUFFIXES.contains(&suffix) || MONTH_ABBREVIATIONS.contains(&suffix))
             .then_some(index);
     }
@@ -53,17 +53,17 @@ fn find_missing_space(run: &str) -> Option<usize> {
 /// Returns the index of the punctuation in "twenty-five", "2-4pm" or "pay.tomorrow", and `None`
 /// for "follow-up" or "2027-01-15".
 fn find_separating_punctuation(run: &str) -> Option<usize> {
-    const PUNCTUATION: [char; 3] = ['-', '.', '/'];
-    let index = run.find(PUNCTUATION)?;
-    let tail = &run[index + 1..];
+    let is_punctuation = |character| HYPHENS.contains(&character) || matches!(character, '.' | '/');
+    let (head, tail) = run.split_once(is_punctuation)?;
+    let index = head.len();
     let (before, after) = (
-        normalize_word(&run[..index]),
-        normalize_word(tail.split(PUNCTUATION).next()?),
+        normalize_word(head),
+        normalize_word(tail.split(is_punctuation).next()?),
     );
-    let is_separating = if run[index..].starts_with('-') {
+    let is_separating = if run[index..].starts_with(HYPHENS) {
         let is_range = (starts_with_digit(&before) || matches!(&*before, "am" | "pm"))
             && starts_with_digit(tail)
-            && !tail.contains('-');
+            && !tail.contains(HYPHENS);
         let is_date = starts_with_digit(&before) && MONTH_ABBREVIATIONS.contains(&after)
             || MONTH_ABBREVIATIONS.contains(&before) && starts_with_digit(tail);
         is_range
@@ -90,7 +90,10 @@ fn measure_joined_run(text: &str) -> usize {
         if !character.is_alphanumeric() && !('\u{300}'..='\u{36f}').contains(&character) {
             let rest = &text[index + character.len_utf8()..];
             let is_joining = match character {
-                '\'' | '’' | '-' | '_' | '/' => rest.starts_with(char::is_alphanumeric),
+                '_' | '/' => rest.starts_with(char::is_alphanumeric),
+                _ if APOSTROPHES.contains(&character) || HYPHENS.contains(&character) => {
+                    rest.starts_with(char::is_alphanumeric)
+                }
                 '@' | '&' => previous.is_alphabetic() && rest.starts_with(char::is_alphabetic),
                 '.' => {
                     rest.starts_with(char::is_alphanumeric) && !starts_with_capitalized_word(rest)

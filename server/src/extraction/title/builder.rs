@@ -13,7 +13,7 @@ phrase_set!(
 phrase_set!(
     /// Words that are left hanging when the date or request after them is removed.
     DANGLING_WORDS = "is|are|it's|its|that's|which|that|for|at|to|of|and|so|with|from|be|will,
-    about|it"
+    about"
 );
 
 #[derive(Default)]
@@ -83,10 +83,8 @@ impl<'a> TitleBuilder<'a> {
 
     /// Removes the "is" of "the party is on Friday".
     pub fn remove_dangling_words(&mut self) {
-        let is_dangling = |token: &Token| {
-            token.kind == TokenKind::Pause
-                || DANGLING_WORDS.contains(&token.word) && token.word != "it"
-        };
+        let is_dangling =
+            |token: &Token| token.kind == TokenKind::Pause || DANGLING_WORDS.contains(&token.word);
         while self
             .tokens
             .pop_if(|(token, _)| is_dangling(token))
@@ -98,7 +96,7 @@ impl<'a> TitleBuilder<'a> {
         let is_meaningful = |token: &Token| match token.kind {
             TokenKind::Word => {
                 !DANGLING_WORDS.contains(&token.word)
-                    && !matches!(&*token.word, "the" | "a" | "in" | "on" | "me")
+                    && !matches!(&*token.word, "the" | "a" | "in" | "on" | "me" | "it")
             }
             _ => !token.word.is_ascii(),
         };

@@ -3,10 +3,11 @@
 mod builder;
 
 use super::chunks::{Chunk, ChunkKind};
-use super::fillers::LeadIn;
+use super::lead_ins::LeadIn;
 use super::requests::RequestForm;
+use super::schedule::{Certainty, Mention};
 use super::text::Token;
-use super::vocabulary::{DETERMINERS, is_at_phrase_end};
+use super::vocabulary::{DETERMINERS, is_at_object, is_at_phrase_end, is_verb};
 use builder::TitleBuilder;
 
 /// `field_indices` are the ascending indices of the date and time chunks that became fields.
@@ -16,9 +17,12 @@ pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
         .rfind(|index| is_content(&chunks[*index], is_field(*index)))
         .unwrap_or(0);
 
+    let first_word = chunks.iter().find(|chunk| chunk.is_word());
+
     let mut title = TitleBuilder::default();
     for (index, chunk) in chunks.iter().enumerate() {
         let kept_tokens = match chunk.get_mention() {
+            Some(mention) if is_verb_complement(chunk, mention, first_word) => chunk.get_tokens(),
             Some(mention) if is_field(index) => {
                 if index >= last_content {
                     title.remove_dangling_words();
@@ -31,6 +35,16 @@ pub fn build_title(chunks: &[Chunk], field_indices: &[usize]) -> String {
         title.push_chunk(chunk, kept_tokens);
     }
     title.finish()
+}
+
+/// Whether the title needs this date: "move the call to Friday", "tell Jo it is at 5".
+fn is_verb_complement(chunk: &Chunk, mention: &Mention, first_word: Option<&Chunk>) -> bool {
+    let verb = first_word.filter(|word| word.get_tokens().len() == 1 && is_verb(word.start.word()));
+    let previous_word = chunk.start.previous_word();
+    if matches!(chunk.start.word(), "to" | "until") && mention.certainty == Certainty::Incidental {
+        return verb.is_some() || previous_word.ends_with("ed");
+    }
+    matches!(previous_word, "is" | "are") && verb.is_some_and(|verb| is_at_object(verb.end))
 }
 
 fn is_content(chunk: &Chunk, is_field: bool) -> bool {
@@ -64,6 +78,9 @@ fn select_kept_tokens<'a>(
         {
             return last_token;
         }
+        ChunkKind::LeadIn(_) if !title.has_word() && is_journey(chunk) => {
+            return &tokens[tokens.len() - 2..];
+        }
         ChunkKind::LeadIn(_) if !is_inside => false,
         ChunkKind::LeadIn(_) if title.starts_with_adverbial() && last_token[0].word == "to" => {
             return last_token;
@@ -73,11 +90,20 @@ fn select_kept_tokens<'a>(
         ChunkKind::Priority(_) => {
             title.has_word()
                 && DETERMINERS.contains(chunk.start.previous_word())
-                && !is_at_phrase_end(chunk.end)
+                && (!is_at_phrase_end(chunk.end) || is_verb(chunk.end.word()))
         }
         _ => true,
     };
     if is_kept { tokens } else { &[] }
+}
+
+/// True for the "I'm going to" of "I'm going to Delhi", and not of "I'm going to sand the door".
+fn is_journey(lead_in: &Chunk) -> bool {
+    let next = lead_in.end;
+    matches!(lead_in.get_tokens(), [.., going, _] if going.word == "going")
+        && !next.is_at_break()
+        && !is_verb(next.word())
+        && !DETERMINERS.contains(next.step_forward().word())
 }
 
 fn is_command(chunk: &Chunk) -> bool {

@@ -67,29 +67,6 @@ phrase_set!(
     anniversary|funeral|flight|class|lesson|lecture|exam|gym|yoga|pilates|practice|training,
     rehearsal|concert|game|match|standup|stand-up|deadline|due|checkup|check-up|therapy|massage,
     conference|presentation|pickup|delivery|football|soccer|tennis|swimming|church|recital,
-    viewing|inspection|session|webinar|workshop|mot"
-);
-
-phrase_set!(
-    /// Names and compounds whose words only look like a date, a request, a priority or a new task.
-    pub FIXED_EXPRESSIONS = "black|good friday, cyber|easter monday, easter|palm sunday,
-    ash wednesday, ruby|shrove|super|fat tuesday, tgi friday|fridays|friday's, casual friday,
-     saturday night live|fever,
-    monday|thursday|sunday night football, sunday school|roast|paper|papers|times|best, usa today,
-    the today|tonight show, tomorrow never dies, tomorrow's world, urgent care,
-    thank you note|notes|card|cards|letter|letters|email|emails|gift,
-    say thanks|bye|goodbye|hello|hi|sorry|please, say thank you, priority mail|pass|boarding,
-    pick and mix, wash and go|fold|dry, cut and color|colour, cut and blow dry, park and ride,
-    meet and greet, show and tell, stop and shop, cash and carry, hide and seek,
-    click and collect, rock and roll, research and development, lost and found, half and half,
-    bed and breakfast, night and day, morning after pill, midnight mass|snack, one to|on one,
-    seven eleven, five guys, 7 eleven, oil|tire|tyre change, car wash, dry clean, blood test|work,
-    eye test, driving test, phone call, conference|video|zoom|team|client|sales call,
-    pull request, gift wrap, cling|plastic|bubble wrap, body|face|mouth wash, nail|shoe polish,
-    washing up liquid, ice pack, make up remover, bake sale,
-    book club|fair|shelf|shelves|store|report|bag|signing, pay check|stub|day|rise|raise|slip,
-    order form|number, email address, call center|centre, text book|message, check book,
-    wash cloth|cloths|bag, swim lesson|lessons|class|meet|team|practice,
-    return ticket|flight|label, clean sheets|clothes|towels, update meeting, study group|guide,
-    open house|day|evening, watch strap|battery"
+    viewing|inspection|session|webinar|workshop|mot|event,
+    graduation|reunion|ceremony|seminar|vacation|holiday|trip|festival|picnic|golf"
 );

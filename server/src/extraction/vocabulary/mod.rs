@@ -1,8 +1,10 @@
 //! Word classes that several rules share. A list with one user stays beside its rule.
 
+mod compounds;
 mod grammar;
 mod verbs;
 
+pub use compounds::{NAMES, skip_compound};
 pub use grammar::*;
 pub use verbs::*;
 

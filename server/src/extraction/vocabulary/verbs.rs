@@ -25,7 +25,7 @@ phrase_set!(
     upload|use|vacuum|verify|visit|vote|wake|walk|wash|watch|wear|weigh|wipe|wish|withdraw|write,
     spend|nag|quit|locate|negotiate|obtain|redeem|reimburse|reinstall|replant|respray|retrieve,
     reupload|scrap|dm|whatsapp|venmo|marinate|rehearse|reconcile|recheck|resend|resubmit|inflate,
-    refuel|jog|swim"
+    refuel|jog|swim|postpone|extend|delay|stand|sit"
 );
 
 phrase_set!(
@@ -38,7 +38,8 @@ phrase_set!(
     photograph|plant|play|plug|polish|pop|post|practice|present|press|pull|pump|quote|rake|record,
     release|rent|report|request|ring|roast|sand|seal|search|service|ship|shop|shovel|show|shower,
     shut|slack|soak|spray|stain|stick|stock|store|strip|swing|switch|sync|tape|test|tie|tip|top,
-    toss|touch|track|train|type|warm|water|wax|weed|wire|work|workout|wrap"
+    toss|touch|track|train|type|warm|water|wax|weed|wire|work|workout|wrap,
+    loop|circle|dial"
 );
 
 phrase_set!(
