@@ -15,7 +15,8 @@ const MAX_EVENT_NAME_LENGTH: usize = 4;
 phrase_set!(
     ADD_VERBS = "add|put|insert|include|place|enter|stick|pop|schedule|save|list|throw|set,
     create|make, write|note|jot|pencil|log|record|put|mark down|in?, make sure that?, i need|want,
-    i'd like, adding|putting, block out|off?, reserve, add|put the item|chore of?"
+    i'd like, adding|putting, block out|off?, reserve, tack on,
+    add|put the item|chore of?"
 );
 phrase_set!(INSERT_VERBS = "add|put|include|insert");
 phrase_set!(
@@ -30,9 +31,9 @@ phrase_set!(
 phrase_set!(DESTINATION_PRONOUNS = "added|put? to|on it, added");
 phrase_set!(
     DESTINATION_OPENERS = "to|on|in|onto|into|under,
-    add|put|include|place|insert|save|mark|write|note|enter it|that|this|them down?
+    add|put|include|place|insert|save|mark|write|note|enter|set it|that|this|them down?
         to|on|in|onto|into, to? be? added|put|placed|included|listed to|on|in|onto,
-    needs|has to be|go added|put? to|on|onto, is|are on, to|should|must be on|in, among,
+    needs|has to be|go added|put? to|on|onto, is|are on, to|should|must be on|in, among, part of,
     by adding|putting it|that|this to|on"
 );
 phrase_set!(
@@ -72,7 +73,8 @@ pub fn skip_destination(cursor: &mut Cursor) -> Option<()> {
         .count();
     let is_named = cursor.skip_phrase(&LIST_NAMES);
     let is_definite = has_determiner || modifier_count > 0;
-    if !is_named && !(is_definite && cursor.skip_word(&["list", "schedule"])) {
+    let is_list = is_named || is_definite && cursor.skip_word(&["list", "schedule"]);
+    if !is_list {
         return None;
     }
     // "to do the dishes" and "on the list price" go on.

@@ -1,5 +1,6 @@
 //! Parses requests that are built on a noun: "set an alarm", "with a reminder".
 
+use crate::extraction::text::numbers::parse_cardinal;
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, is_at_phrase_end};
 use crate::tasks::Reminder;
@@ -16,11 +17,16 @@ phrase_set!(
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
-    NOUN_OPENERS = "a|an|the|my|one|two|three|four|2|3|4|another|some|this|that|new|quick|more,
+    NOUN_OPENERS = "a|an|the|my|another|some|this|that|new|quick|more,
     additional|second|calendar, wake up, wakeup, list of"
 );
 phrase_set!(
     pub REMINDER_LISTS = "to|on|in my|the reminders|reminder, to|on|in my|the list of reminders"
+);
+phrase_set!(COUNTS = "one|two|three|four|2|3|4");
+phrase_set!(
+    /// Words that make the number before them a time, as in "a 4 pm alarm".
+    TIME_UNITS = "am|pm|a|p|o'clock|o|oh|:|minute|minutes|min|mins|hour|hours|hr|day|week, and a"
 );
 phrase_set!(ALARM_NOUNS = "alarm|alarms");
 phrase_set!(NOTIFICATION_NOUNS = "reminder|reminders|notification");
@@ -46,8 +52,8 @@ phrase_set!(
 phrase_set!(
     NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?,
     be|is? set up?, to? be? made|created|added|scheduled, going, on|in my phone,
-    to|that|which? will? go|goes off,
-    to|that|which? will? ring|rings|sound|sounds"
+    to|that|which? will|should|must? go|goes off,
+    to|that|which? will|should|must? ring|rings|sound|sounds"
 );
 
 /// Parses "add a new alarm". Of "set a gym alarm" it parses "set a", leaving "gym" for the title.
@@ -103,10 +109,16 @@ pub fn parse_noun_phrase(cursor: &mut Cursor) -> Option<Reminder> {
 
 fn skip_noun_openers(cursor: &mut Cursor) {
     for _ in 0..3 {
-        if !cursor.skip_phrase(&NOUN_OPENERS) {
+        if !cursor.skip_phrase(&NOUN_OPENERS) && cursor.try_parse(skip_count).is_none() {
             break;
         }
     }
+}
+
+/// Skips the "two" of "two alarms".
+fn skip_count(cursor: &mut Cursor) -> Option<()> {
+    cursor.expect_phrase(&COUNTS)?;
+    (!cursor.is_at(&TIME_UNITS) && cursor.peek(parse_cardinal).is_none()).then_some(())
 }
 
 fn skip_noun(cursor: &mut Cursor) {

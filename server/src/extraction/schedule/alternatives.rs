@@ -41,7 +41,8 @@ pub fn parse_alternatives(
         let has_comma = next.skip_word(&[","]);
         let has_conjunction = next.skip_word(&["and"]);
         // Speech lists times with no commas: "at 8am 12pm and 4pm".
-        if !has_comma && !has_conjunction && !(context.follows_request && context.follows_time) {
+        let is_time_list = context.follows_request && context.follows_time;
+        if !(has_comma || has_conjunction || is_time_list) {
             break;
         }
         let has_marker = skip_repetition_marker(&mut next);

@@ -5,7 +5,9 @@ use super::months::{get_month_number, parse_month, parse_year};
 use super::named_dates::parse_named_date;
 use super::numeric_dates::parse_numeric_date;
 use super::{Day, DayOfMonth, Month, RANGE_WORDS, Schedule, Year};
-use crate::extraction::text::numbers::{parse_cardinal, parse_ordinal, starts_with_digit};
+use crate::extraction::text::numbers::{
+    is_number_word, parse_cardinal, parse_ordinal, starts_with_digit,
+};
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::is_at_phrase_end;
 
@@ -15,6 +17,11 @@ phrase_set!(
     /// Words that make the number before them a time or a quantity, and not a day.
     UNITS = "am|pm|o'clock|times|minutes|hours|days|weeks|miles|people|percent|dollars|pounds"
 );
+
+phrase_set!(TIME_MARKERS = "am|pm|o'clock|past|noon, in the morning|afternoon|evening, at night");
+
+/// The most tokens in the "seven forty five" of a time.
+const MAX_TIME_NUMBER_LENGTH: usize = 3;
 
 /// `is_expected` says that the preceding words announce a date, as "on" does.
 pub fn parse_calendar_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
@@ -81,7 +88,7 @@ fn parse_day_then_month(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
         // "on 6" may be an hour.
         (false, false) => follows_on && has_digits && number > 12,
     };
-    (is_day && is_at_phrase_end(*cursor)).then_some(Day::InMonth {
+    (is_day && is_at_date_end(*cursor)).then_some(Day::InMonth {
         month: Month::Any,
         day,
     })
@@ -149,4 +156,18 @@ fn skip_range_end(cursor: &mut Cursor) {
         cursor.skip_word(&["the"]);
         parse_day_number(cursor)
     });
+}
+
+/// True after the date of "the 20th at 5" and "the 20th 5pm", and false in "the first two days".
+///
+/// It does not call the time parsers, which call the date parsers, so the lookahead stays bounded.
+pub fn is_at_date_end(cursor: Cursor) -> bool {
+    let is_number = |word| {
+        starts_with_digit(word) || is_number_word(word) || matches!(word, "half" | "quarter")
+    };
+    is_at_phrase_end(cursor)
+        || cursor
+            .iter_sentence(MAX_TIME_NUMBER_LENGTH)
+            .take_while(|later| is_number(later.word()))
+            .any(|number| number.word().contains(':') || number.step_forward().is_at(&TIME_MARKERS))
 }

@@ -1,10 +1,9 @@
 //! Parses dates in digits: "2027-03-15", "3/15", "15.3.2027".
 
-use super::calendar_dates::build_date;
+use super::calendar_dates::{build_date, is_at_date_end};
 use super::{Day, Year};
 use crate::extraction::text::Cursor;
 use crate::extraction::text::numbers::parse_digits;
-use crate::extraction::vocabulary::is_at_phrase_end;
 
 /// `is_expected` says that the preceding words announce a date, as "on" does.
 pub fn parse_numeric_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day> {
@@ -27,7 +26,7 @@ pub fn parse_numeric_date(cursor: &mut Cursor, is_expected: bool) -> Option<Day>
         }
         // "1/2 cup" and "24/7" are not dates.
         [first, second]
-            if separator == '/' && is_at_phrase_end(*cursor) && (is_expected || word != "24/7") =>
+            if separator == '/' && is_at_date_end(*cursor) && (is_expected || word != "24/7") =>
         {
             (first, second, None)
         }

@@ -100,7 +100,7 @@ fn resolve_minutes(schedule: Schedule, hints: HourHints, now: i32) -> Option<i32
         Clock::TwelveHour(minutes) => match (schedule.day_part, hints.day_part) {
             (Some(day_part), _) => apply_day_part(minutes, day_part),
             (None, Some(day_part))
-                if minutes >= 60
+                if is_usual_hour(minutes, day_part)
                     && !(schedule.day == Some(Day::TODAY)
                         && apply_day_part(minutes, day_part) <= now) =>
             {
@@ -109,6 +109,12 @@ fn resolve_minutes(schedule: Schedule, hints: HourHints, now: i32) -> Option<i32
             _ => choose_meridiem(minutes, schedule.day, hints, now),
         },
     })
+}
+
+/// False for "dinner at 11", where the title is too weak a hint to override the other rules.
+fn is_usual_hour(minutes: i32, day_part: DayPart) -> bool {
+    let hour = minutes / 60;
+    hour >= 1 && (day_part != DayPart::Evening || hour < 10)
 }
 
 fn get_default_minutes(day_part: DayPart) -> i32 {

@@ -29,9 +29,9 @@ phrase_set!(
 );
 phrase_set!(FIRST_THING = "first thing");
 phrase_set!(
-    /// Words after which digits with a colon are a reference or a ratio.
+    /// Words after which digits with a colon or period are a reference or a ratio.
     REFERENCE_WORDS = "chapter|verse|psalm|psalms|genesis|exodus|proverbs|romans|corinthians,
-    isaiah|ratio|scale|score|aspect|version"
+    isaiah|ratio|scale|score|aspect|version|release|section"
 );
 
 /// Parses a time or a time range, whose form has at least the `required` evidence.
@@ -89,6 +89,7 @@ fn parse_form_or_range(cursor: &mut Cursor, previous_word: &str) -> Option<Clock
 fn is_dated_or_named(previous_word: &str, clock: Clock, end: Cursor) -> bool {
     match previous_word {
         "$" | "£" | "€" => false,
+        _ if REFERENCE_WORDS.contains(previous_word) => false,
         "the" | "my" | "a" if end.is_at(&TIMED_NOUNS) => true,
         _ => is_round(clock) && is_before_day(end),
     }

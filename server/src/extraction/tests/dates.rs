@@ -184,3 +184,11 @@ fn a_restated_task_keeps_the_last_date() {
 fn a_date_that_is_the_subject_of_a_question_sets_no_field() {
     assert_unchanged(&["Ask Ben if Friday works"]);
 }
+
+#[test]
+fn a_time_can_directly_follow_a_day_of_the_month() {
+    assert_due(&[
+        ("swim on the 20th 5pm", "2027-01-20 17:00"),
+        ("swim on 3/15 eight in the morning", "2027-03-15 08:00"),
+    ]);
+}

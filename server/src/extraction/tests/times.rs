@@ -206,3 +206,17 @@ fn a_reminder_at_the_end_of_the_day_is_in_the_evening() {
 fn an_hour_for_going_to_bed_is_at_night() {
     assert_due(&[("go to bed at 11", "2027-01-10 23:00")]);
 }
+
+#[test]
+fn a_small_number_before_an_alarm_is_its_time_and_not_a_count() {
+    assert_due(&[
+        ("set a 4 pm alarm", "2027-01-10 16:00"),
+        ("set a two thirty alarm", "2027-01-10 14:30"),
+        ("set a 2 hour alarm", "2027-01-10 12:00"),
+    ]);
+}
+
+#[test]
+fn a_meal_does_not_make_a_late_morning_hour_pm() {
+    assert_due(&[("buy rice for dinner tomorrow at 11", "2027-01-11 11:00")]);
+}
