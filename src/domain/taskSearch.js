@@ -25,10 +25,12 @@ function normalizeText(text) {
 }
 
 function getSearchText(task) {
-  if (!searchTextsByTask.has(task)) {
-    searchTextsByTask.set(task, normalizeText(`${task.title}\n${task.notes ?? ''}`));
+  let searchText = searchTextsByTask.get(task);
+  if (searchText === undefined) {
+    searchText = normalizeText(`${task.title}\n${task.notes ?? ''}`);
+    searchTextsByTask.set(task, searchText);
   }
-  return searchTextsByTask.get(task);
+  return searchText;
 }
 
 /** Returns the tasks whose title or notes contain every word of query, ignoring case and accents. */

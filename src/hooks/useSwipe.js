@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,35 +19,44 @@ export function useSwipe({ isEnabled = true, onSwipeLeft, onSwipeRight }) {
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translation.get() }] }));
   const maxTranslation = onSwipeRight ? Infinity : 0;
 
-  function finishSwipe(distance) {
-    if (Math.abs(distance) < TRIGGER_DISTANCE) {
-      translation.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-    } else {
-      // A list reuses the view for another item, so it must not stay open.
-      translation.set(0);
-      const onSwipe = distance > 0 ? onSwipeRight : onSwipeLeft;
-      onSwipe?.();
-    }
-    setDirection(null);
-  }
+  const handlers = useRef(null);
 
-  const gesture = usePanGesture({
-    enabled: isEnabled,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE],
-    onUpdate({ translationX }) {
-      'worklet';
-      const nextTranslation = Math.min(translationX, maxTranslation);
-      if (Math.sign(nextTranslation) !== Math.sign(translation.get())) {
-        scheduleOnRN(setDirection, nextTranslation > 0 ? 'right' : 'left');
-      }
-      translation.set(nextTranslation);
-    },
-    onDeactivate({ canceled }) {
-      'worklet';
-      scheduleOnRN(finishSwipe, canceled ? 0 : translation.get());
-    },
+  useEffect(() => {
+    handlers.current = { onSwipeLeft, onSwipeRight };
   });
 
-  return { gesture, slideStyle, direction };
+  // Each new configuration is sent to the native gesture handler, so a render must not make one.
+  const gestureConfig = useMemo(() => {
+    function finishSwipe(distance) {
+      setDirection(null);
+      if (Math.abs(distance) < TRIGGER_DISTANCE) {
+        translation.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+        return;
+      }
+      // A list reuses the view for another item, so it must not stay open.
+      translation.set(0);
+      const onSwipe = distance > 0 ? handlers.current.onSwipeRight : handlers.current.onSwipeLeft;
+      onSwipe?.();
+    }
+
+    return {
+      enabled: isEnabled,
+      activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      failOffsetY: [-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE],
+      onUpdate({ translationX }) {
+        'worklet';
+        const nextTranslation = Math.min(translationX, maxTranslation);
+        if (Math.sign(nextTranslation) !== Math.sign(translation.get())) {
+          scheduleOnRN(setDirection, nextTranslation > 0 ? 'right' : 'left');
+        }
+        translation.set(nextTranslation);
+      },
+      onDeactivate({ canceled }) {
+        'worklet';
+        scheduleOnRN(finishSwipe, canceled ? 0 : translation.get());
+      },
+    };
+  }, [isEnabled, maxTranslation, translation]);
+
+  return { gesture: usePanGesture(gestureConfig), slideStyle, direction };
 }
