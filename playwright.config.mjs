@@ -1,10 +1,18 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
 import { SCREEN_SIZES } from './dev/preview/screenSizes.mjs';
+import { setToday } from './dev/sampleData/dates.mjs';
 import { getChromiumOptions } from './dev/stack/chromium.mjs';
 
 // The tests, the browser and the fake clock share one time zone, whatever the machine's is.
 process.env.TZ = 'America/New_York';
+
+// Workers inherit one date for the whole run. It is the date in an hour, so that the server's
+// real clock does not pass it during a run that starts shortly before midnight.
+process.env.TEST_DATE ??= format(addHours(new Date(), 1), 'yyyy-MM-dd');
+setToday(process.env.TEST_DATE);
 
 // Reduced motion stops looping animations, which would make each capture differ.
 const SCENE_PROJECT = {

@@ -2,11 +2,14 @@ import { buildTask } from '../../dev/sampleData/records.mjs';
 
 export const MINUTE_MS = 60_000;
 
-/** Launches the app on a new task with a one-hour estimate, starts focus, and returns the task. */
+/**
+ * Launches the app on a new task with a one-hour estimate, starts focus, and returns the task. The
+ * clock is stopped, so that the test's own duration adds nothing to the session.
+ */
 export async function launchFocusSession({ api, app, page }) {
   const task = buildTask({ title: 'Draft the newsletter', durationMin: 60 });
   await api.putRecords('/tasks', [task]);
-  await app.launch({ initialUrl: `voicedo://tasks/${task.id}` });
+  await app.launch({ initialUrl: `voicedo://tasks/${task.id}`, isClockRunning: false });
   await page.getByRole('button', { name: 'Start focus' }).click();
   await page.getByRole('timer').waitFor();
   return task;

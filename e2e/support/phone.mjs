@@ -19,7 +19,7 @@ export async function relaunchApp(page) {
 }
 
 /**
- * Starts the app on a new phone, in the morning of the real date, with every permission granted
+ * Starts the app on a new phone, at 08:00 on the date getDate(), with every permission granted
  * and an empty calendar, and signs in to account if one is given. The other options are those of
  * createFakeAdapters, as JSON values; isOnline and initialUrl apply after the sign-in.
  */
