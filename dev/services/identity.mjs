@@ -32,8 +32,6 @@ async function createTokenIssuer() {
 async function createAppleProvider(issuer) {
   const clientKey = await generateClientKey('ES256', 400);
   const identityByCode = new Map();
-  const identityByRefreshToken = new Map();
-  const revocations = [];
 
   function authenticateClient(form) {
     const audience = PROVIDER_CLAIMS.apple.iss;
@@ -57,27 +55,19 @@ async function createAppleProvider(issuer) {
     if (!identityByCode.delete(form.get('code'))) {
       throw new HttpError(400, { error: 'invalid_grant' });
     }
-    const refreshToken = randomUUID();
-    identityByRefreshToken.set(refreshToken, identity);
     const identityToken = await issuer.issueToken('apple', identity);
-    return { body: { refresh_token: refreshToken, id_token: identityToken } };
+    return { body: { refresh_token: randomUUID(), id_token: identityToken } };
   }
 
   /** Like Apple, answers 200 for an unknown token too. */
   async function revokeToken(request) {
-    const form = await request.formData();
-    await authenticateClient(form);
-    const identity = identityByRefreshToken.get(form.get('token'));
-    if (identityByRefreshToken.delete(form.get('token'))) {
-      revocations.push(identity);
-    }
+    await authenticateClient(await request.formData());
     return { status: 200 };
   }
 
   const routes = {
     'POST /auth/token': exchangeCode,
     'POST /auth/revoke': revokeToken,
-    'GET /revocations': () => ({ body: revocations }),
   };
   return { privateKeyPem: clientKey.privateKeyPem, issueCredential, routes };
 }
