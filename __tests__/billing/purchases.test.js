@@ -19,7 +19,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 const createApp = options =>
   createTestRuntime({ configureServer: answerVerifications, ...options });
-const purchase = app => app.dispatch(purchaseProduct(PRODUCT_ID));
+const buyProduct = app => app.dispatch(purchaseProduct(PRODUCT_ID));
 const countVerifications = app => app.server.listRequests(VERIFY_ROUTE).length;
 
 function reopenApp({ lifecycle }) {
@@ -39,14 +39,14 @@ afterEach(() => jest.useRealTimers());
 test('a purchase resolves once the tier and the usage are refreshed', async () => {
   const app = await createApp();
 
-  expect(await purchase(app)).toBe('active');
+  expect(await buyProduct(app)).toBe('active');
   expect(app.select(selectIsPro)).toBe(true);
 });
 
 test('a purchase is finished only after the server has verified it', async () => {
   const app = await createApp();
   const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
-  purchase(app);
+  buyProduct(app);
   await flushPromises();
   expect(app.billing.finishedPurchases).toEqual([]);
 
@@ -59,7 +59,7 @@ test('a purchase that the server reports as pending is not finished', async () =
   const app = await createApp();
   answerVerifications(app.server, app.account, 'pending');
 
-  expect(await purchase(app)).toBe('pending');
+  expect(await buyProduct(app)).toBe('pending');
   expect(app.billing.finishedPurchases).toEqual([]);
 });
 
@@ -71,14 +71,14 @@ test.each([
   const app = await createApp();
   refuseVerifications(app.server, status, code);
 
-  expect(await purchase(app)).toBe(expectedStatus);
+  expect(await buyProduct(app)).toBe(expectedStatus);
   expect(app.billing.finishedPurchases).toEqual([]);
 });
 
 test('an unverified purchase is retried until the store outage ends', async () => {
   const app = await createApp();
   const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
-  expect(await purchase(app)).toBe('unverified');
+  expect(await buyProduct(app)).toBe('unverified');
   await advancePastRetry();
 
   endOutage();
@@ -90,7 +90,7 @@ test('an unverified purchase is retried until the store outage ends', async () =
 test('an unverified purchase is verified as soon as the network returns', async () => {
   const app = await createApp();
   const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
-  await purchase(app);
+  await buyProduct(app);
   app.networkStatus.setOnline(false);
   await flushPromises();
   endOutage();
@@ -104,7 +104,7 @@ test('an unverified purchase is verified as soon as the network returns', async 
 test('an unverified purchase is verified at the next launch', async () => {
   const app = await createApp();
   const endOutage = refuseVerifications(app.server, 503, 'store_unavailable');
-  await purchase(app);
+  await buyProduct(app);
   await flushPromises();
   endOutage();
 
@@ -116,7 +116,7 @@ test('an unverified purchase is verified at the next launch', async () => {
 test('finishing a verified purchase is retried after the app store failed', async () => {
   const app = await createApp();
   const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
-  purchase(app);
+  buyProduct(app);
   await flushPromises();
   app.billing.setOutcome('unreachable');
   await releaseResponse();
@@ -138,7 +138,7 @@ test('a purchase made while the app was in the background is verified on return'
 
 test('an active purchase is not verified again on each return', async () => {
   const app = await createApp();
-  await purchase(app);
+  await buyProduct(app);
 
   await reopenApp(app);
 
@@ -148,7 +148,7 @@ test('an active purchase is not verified again on each return', async () => {
 test("another account's purchase is not retried", async () => {
   const app = await createApp();
   refuseVerifications(app.server, 409, 'purchase_belongs_to_another_account');
-  await purchase(app);
+  await buyProduct(app);
 
   await advancePastRetry();
   await reopenApp(app);
@@ -159,7 +159,7 @@ test("another account's purchase is not retried", async () => {
 test('a purchase that the store did not know yet is verified again on return', async () => {
   const app = await createApp();
   const endRefusal = refuseVerifications(app.server, 400, 'invalid_purchase');
-  await purchase(app);
+  await buyProduct(app);
   endRefusal();
 
   await reopenApp(app);
@@ -169,7 +169,7 @@ test('a purchase that the store did not know yet is verified again on return', a
 
 test('a refund that the app store reports ends Pro', async () => {
   const app = await createApp();
-  await purchase(app);
+  await buyProduct(app);
   answerVerifications(app.server, app.account, 'inactive');
 
   app.billing.revokePurchase();
@@ -183,7 +183,7 @@ test('a subscription that the store account already has is verified instead of b
   app.billing.setOwnedPurchase(PURCHASE);
   jest.spyOn(app.billing, 'purchase');
 
-  expect(await purchase(app)).toBe('active');
+  expect(await buyProduct(app)).toBe('active');
   expect(app.billing.purchase).not.toHaveBeenCalled();
 });
 
@@ -197,7 +197,7 @@ test.each([
   refuseVerifications(app.server, status, code);
   jest.spyOn(app.billing, 'purchase');
 
-  await purchase(app);
+  await buyProduct(app);
 
   expect(app.billing.purchase).not.toHaveBeenCalled();
 });
@@ -208,7 +208,7 @@ test('an owned subscription that has ended does not prevent a purchase', async (
   answerVerifications(app.server, app.account, 'inactive');
   jest.spyOn(app.billing, 'purchase');
 
-  await purchase(app);
+  await buyProduct(app);
 
   expect(app.billing.purchase).toHaveBeenCalledTimes(1);
 });
@@ -219,7 +219,7 @@ test('a purchase that finishes after a sign-out leaves no status', async () => {
   jest
     .spyOn(app.billing, 'finishPurchase')
     .mockReturnValue(new Promise((_, reject) => (rejectFinish = reject)));
-  const result = purchase(app);
+  const result = buyProduct(app);
   await flushPromises();
   await app.dispatch(signOut());
 
@@ -239,7 +239,7 @@ test('a restore without a purchase sends no verification', async () => {
 test('a verification that outlives its session leaves no status', async () => {
   const app = await createApp();
   const releaseResponse = holdRoute(app.server, VERIFY_ROUTE);
-  purchase(app);
+  buyProduct(app);
   await flushPromises();
 
   await app.dispatch(signOut());

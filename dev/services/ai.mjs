@@ -6,7 +6,7 @@ function rejectRequest(status, message) {
   return { status, body: { error: { message, type: 'invalid_request_error' } } };
 }
 
-async function transcribeAudio(request) {
+async function handleTranscription(request) {
   const file = (await request.formData()).get('file');
   const text = readSpokenWords(new Uint8Array(await file.arrayBuffer()));
   if (text === null) {
@@ -58,7 +58,7 @@ async function completeChat(request) {
 /** Starts a fake OpenAI-compatible service for transcription and research. */
 export async function startAiService() {
   const { baseUrl, stop } = await startJsonService({
-    'POST /v1/audio/transcriptions': transcribeAudio,
+    'POST /v1/audio/transcriptions': handleTranscription,
     'POST /v1/chat/completions': completeChat,
   });
   const environment = {

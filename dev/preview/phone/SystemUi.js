@@ -44,7 +44,7 @@ function AlarmScreen({ alarm, state, onStop }) {
   );
 }
 
-function HomeScreen({ onOpen }) {
+function SystemLauncher({ onOpen }) {
   return (
     <div className="system-screen home">
       <button aria-label="Open Voice Do" className="app-icon" onClick={onOpen}>
@@ -88,7 +88,7 @@ export function SystemUi({ adapters }) {
   const { isForeground, ringingAlarm } = state;
   return (
     <>
-      {!isForeground && <HomeScreen onOpen={() => lifecycle.setForeground(true)} />}
+      {!isForeground && <SystemLauncher onOpen={() => lifecycle.setForeground(true)} />}
       {ringingAlarm && (
         <AlarmScreen alarm={ringingAlarm} state={state} onStop={notifier.stopAlarm} />
       )}
