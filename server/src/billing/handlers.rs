@@ -5,6 +5,7 @@ use std::time::Duration;
 use actix_web::{http::StatusCode, post, web::Data};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use super::{
     app_store,
@@ -77,10 +78,7 @@ pub async fn verify_purchase(
     Json(purchase): Json<Purchase>,
 ) -> ApiResult<Json<Entitlement>> {
     validate_token(&purchase.purchase_token)?;
-    VERIFICATION_LIMIT
-        .consume(&state.pool, session.user_id)
-        .await?;
-    let subscription = fetch_subscription(&state, &purchase).await?;
+    let subscription = fetch_subscription(&state, session.user_id, &purchase).await?;
     let secret = purchase.get_holder_secret();
 
     match binding::bind_subscription(&state, session.user_id, &subscription, secret.as_deref())
@@ -110,14 +108,22 @@ pub async fn verify_purchase(
     }
 }
 
-async fn fetch_subscription(state: &AppState, purchase: &Purchase) -> ApiResult<Subscription> {
+/// A lookup that the store did not answer is not counted, so an outage cannot lock a buyer out.
+async fn fetch_subscription(
+    state: &AppState,
+    user_id: Uuid,
+    purchase: &Purchase,
+) -> ApiResult<Subscription> {
+    VERIFICATION_LIMIT.consume(&state.pool, user_id).await?;
     let is_sandbox = purchase.environment == Some(StoreEnvironment::Sandbox);
-    let subscription = state
+    let result = state
         .billing
         .fetch_subscription(purchase.store, &purchase.purchase_token, is_sandbox)
-        .await?;
-    subscription
-        .ok_or_else(|| create_purchase_error("purchaseToken is not a subscription to this app"))
+        .await;
+    if result.is_err() {
+        VERIFICATION_LIMIT.refund(&state.pool, user_id).await?;
+    }
+    result?.ok_or_else(|| create_purchase_error("purchaseToken is not a subscription to this app"))
 }
 
 fn create_purchase_error(message: &str) -> ApiError {

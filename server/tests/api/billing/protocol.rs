@@ -113,3 +113,18 @@ async fn verifications_are_limited_to_sixty_an_hour() {
         .await
         .expect_error(429, "rate_limited");
 }
+
+#[tokio::test]
+async fn a_store_outage_does_not_use_up_the_verification_limit() {
+    let fixture = BillingFixture::spawn(Store::AppStore).await;
+    fixture
+        .mount_response(wiremock::ResponseTemplate::new(503))
+        .await;
+    for _ in 0..60 {
+        fixture.verify_purchase().await.expect_status(503);
+    }
+
+    fixture.mount_record(&fixture.record).await;
+
+    fixture.verify_purchase().await.expect_status(200);
+}
