@@ -63,7 +63,7 @@ export function createPersistence(storage) {
     return buildStoredState(deviceFiles, userFiles, ownerId);
   }
 
-  async function wipeUserData() {
+  async function deleteUserData() {
     ownerId = undefined;
     isOwnerSaved = false;
     await storage.removeItem(OWNER_KEY);
@@ -78,7 +78,7 @@ export function createPersistence(storage) {
     }
     const userId = selectUser(state)?.id ?? null;
     if (userId !== ownerId) {
-      await wipeUserData();
+      await deleteUserData();
       ownerId = userId;
     }
     const files = userId ? [...deviceFiles, ...userFiles] : deviceFiles;
