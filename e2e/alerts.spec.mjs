@@ -71,7 +71,7 @@ test('saving an alarm on Android without exact alarms warns, with a settings lin
   await expect(page.getByText("so alarms can't ring")).toBeVisible();
 
   await page.getByRole('button', { name: 'Add task' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Open settings' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Open Settings' }).click();
 
   await expect
     .poll(() => page.evaluate(() => window.phone.adapters.permissions.openedSettingsNames))

@@ -13,7 +13,7 @@ export function AlertProblemNotice({ problem: { message, isSevere, permissionNam
   const dispatch = useDispatch();
   const status = useSelector(state => selectAlertPermission(state)[permissionName]);
   const enable = useAsyncAction(() => dispatch(enablePermission(permissionName)));
-  const actionLabel = status === 'undetermined' ? 'Allow' : 'Open settings';
+  const actionLabel = status === 'undetermined' ? 'Allow' : 'Open Settings';
 
   return (
     <Notice

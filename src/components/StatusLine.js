@@ -21,7 +21,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: GUTTER + 2,
-    paddingVertical: 4,
+    paddingTop: 2,
+    paddingBottom: 8,
   },
   message: { flex: 1 },
 });

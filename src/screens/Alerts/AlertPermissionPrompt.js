@@ -31,7 +31,7 @@ export function AlertPermissionPrompt() {
       onClose={closePrompt}
       footer={
         <>
-          <Button label="Open settings" onPress={openSettings.run} />
+          <Button label="Open Settings" onPress={openSettings.run} />
           <Button label="Not now" variant="mutedLink" onPress={closePrompt} />
         </>
       }
