@@ -64,7 +64,11 @@ pub fn build_tasks(
             apply_lead_time(chunks, &dues, captured_at).unwrap_or((dues, selection.chunk_indices))
         }
     };
-    let Some(title) = complete_title(&build_title(chunks, &field_indices), chunks, reminder) else {
+    let mut title = build_title(chunks, &field_indices);
+    if let Some(range) = inherited.omitted_words {
+        title = format!("{} {title}", build_title(&all_chunks[range], &[]));
+    }
+    let Some(title) = complete_title(&title, chunks, reminder) else {
         return Vec::new();
     };
     dues.into_iter()

@@ -66,6 +66,10 @@ phrase_set!(
     SOUNDS = "music|noise|noises|static|wind|breathing|coughs|coughing|sighs|laughs|laughing|beep,
     beeping|chatter|rustling|footsteps|closes|pause|audio|sound|sounds"
 );
+phrase_set!(
+    /// Fillers only before punctuation, since "I forgot my keys" is part of a task.
+    OPENING_REMARKS = "i forgot, i forgot to say|mention"
+);
 phrase_set!(PLACEHOLDER_ACTIONS = "do|set|make|schedule it|that, get it|that done, it is, it's");
 
 pub fn skip_filler(cursor: &mut Cursor, is_clause_start: bool) -> bool {
@@ -135,6 +139,9 @@ fn skip_opening_filler(cursor: &mut Cursor) -> Option<()> {
         return cursor
             .peek(|cursor| parse_mention(cursor, Context::default()))
             .map(|_| ());
+    }
+    if cursor.skip_phrase(&OPENING_REMARKS) {
+        return cursor.is_at_break().then_some(());
     }
     let is_verb = cursor.word() == "wait" && matches!(cursor.step_forward().word(), "for" | "in");
     (!is_verb && cursor.skip_phrase(&OPENING_FILLERS)).then_some(())

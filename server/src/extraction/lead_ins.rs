@@ -15,7 +15,8 @@ phrase_set!(
     don't forget to|about|that?, do not let? me? forget to|about|that?, remember to|that,
     not to? forget to|about|that?, make sure to|i|we, make sure that i|we,
     i don't|can't want|wanna to? forget to|about|that?, somebody|someone has|needs to,
-    it's time to, need|needs|ought to, gotta, let's, tell me to"
+    it's time to, need|needs|ought to, gotta, let's, tell me to, i|we will be going to,
+    i'll|we'll be going to"
 );
 phrase_set!(
     /// Obligations that need the start of a clause, since they also occur inside one.

@@ -1,7 +1,7 @@
 //! Parses commands to add something to a list or a calendar: "put ... on my to-do list".
 
 use super::requests::REMINDER_LISTS;
-use super::schedule::{Certainty, Context, parse_mention};
+use super::schedule::{Certainty, Context, Mention, parse_mention};
 use super::text::{Cursor, phrase_set};
 use super::vocabulary::{
     EVENT_NOUNS, PREPOSITIONS, SUBJECT_PRONOUNS, TIME_WORDS, is_at_phrase_end,
@@ -38,7 +38,7 @@ phrase_set!(
 );
 phrase_set!(
     LIST_MODIFIERS = "current|daily|work|personal|google|house|household|spring|cleaning|weekly,
-    today's|general|main"
+    general|main"
 );
 phrase_set!(
     LIST_NAMES = "calendar|agenda|diary|planner|todolist|checklist, todo|todos|tasks|chores list?,
@@ -64,21 +64,45 @@ phrase_set!(
     saying|as, that says"
 );
 
-/// Skips "to my to-do list" or "add it to the calendar".
-pub fn skip_destination(cursor: &mut Cursor) -> Option<()> {
+/// The list or calendar that a command names.
+#[derive(Default)]
+pub struct Destination {
+    /// The "tomorrow's" of "tomorrow's to-do list".
+    pub date: Option<Mention>,
+}
+
+/// Parses "to my to-do list" or "add it to the calendar".
+pub fn parse_destination(cursor: &mut Cursor) -> Option<Destination> {
     cursor.expect_phrase(&DESTINATION_OPENERS)?;
     let has_determiner = cursor.skip_word(&["my", "the", "our", "a"]);
+    let date = cursor.try_parse(parse_list_date);
     let modifier_count = (0..2)
         .take_while(|_| cursor.skip_phrase(&LIST_MODIFIERS))
         .count();
     let is_named = cursor.skip_phrase(&LIST_NAMES);
-    let is_definite = has_determiner || modifier_count > 0;
+    let is_definite = has_determiner || date.is_some() || modifier_count > 0;
     let is_list = is_named || is_definite && cursor.skip_word(&["list", "schedule"]);
     if !is_list {
         return None;
     }
     // "to do the dishes" and "on the list price" go on.
-    (is_named && cursor.previous_word() != "do" || is_at_phrase_end(*cursor)).then_some(())
+    (is_named && cursor.previous_word() != "do" || is_at_phrase_end(*cursor))
+        .then_some(Destination { date })
+}
+
+/// Parses the day of "Friday's list" or "my Friday list". "Friday's agenda" belongs to a meeting.
+fn parse_list_date(cursor: &mut Cursor) -> Option<Mention> {
+    let follows_my = cursor.previous_word() == "my";
+    let context = Context {
+        follows_request: true,
+        ..Context::default()
+    };
+    let mention = parse_mention(cursor, context)?;
+    let is_modifier = follows_my || cursor.previous_word().ends_with("'s");
+    (is_modifier && cursor.word() != "agenda").then_some(Mention {
+        certainty: Certainty::Stated,
+        ..mention
+    })
 }
 
 /// Skips a list that opens its clause: "Calendar, add ..." or "my to-do list needs ...".
@@ -143,11 +167,19 @@ fn skip_add_verb(cursor: &mut Cursor, has_destination: bool) -> Option<()> {
     }
     // After "and", the verb is what shows that a new task starts.
     let can_add_event = verb.is_at(&EVENT_VERBS) && verb.previous_word() != "and";
-    let is_command = has_destination && verb.is_at(&INSERT_VERBS)
+    let is_command = has_destination
+        && (verb.is_at(&INSERT_VERBS) || is_wish && is_before_added(*cursor))
         || can_add_event && (is_at_event(*cursor) || is_added_to_date(*cursor))
         || is_at_date_label(*cursor)
         || find_destination(*cursor).is_some_and(|destination| !has_own_object(destination));
     is_command.then_some(())
+}
+
+/// True at the item of "on my list, I need ironing added".
+fn is_before_added(cursor: Cursor) -> bool {
+    cursor
+        .iter_sentence(MAX_ITEM_LENGTH)
+        .any(|later| later.word() == "added")
 }
 
 /// True at "Ann's graduation on Friday".
@@ -155,7 +187,9 @@ fn is_at_event(cursor: Cursor) -> bool {
     cursor
         .iter_sentence(MAX_EVENT_NAME_LENGTH)
         .take_while(|later| !PREPOSITIONS.contains(later.word()))
-        .any(|later| EVENT_NOUNS.contains(later.word()) && is_at_phrase_end(later.step_forward()))
+        .filter(|later| EVENT_NOUNS.contains(later.word()))
+        .map(Cursor::step_forward)
+        .any(|end| is_at_phrase_end(end) || end.word() == "of")
 }
 
 /// True at "car service to February 10".
@@ -181,7 +215,7 @@ fn find_destination(cursor: Cursor) -> Option<Cursor> {
     cursor
         .iter_sentence(MAX_ITEM_LENGTH)
         .take_while(|later| !starts_command(later))
-        .find(|later| later.is_at(&REMINDER_LISTS) || later.peek(skip_destination).is_some())
+        .find(|later| later.is_at(&REMINDER_LISTS) || later.peek(parse_destination).is_some())
 }
 
 /// True for "add it to my list", which is a command of its own.

@@ -6,7 +6,7 @@
 //! | 2 | `scanner`, using `schedule`, `requests`, `priority` and the other phrase parsers | Chunks |
 //! | 3 | `boundaries` | Clauses |
 //! | 4 | `grouping` | One clause for each task |
-//! | 5 | `scope` | The dates and requests that cover several tasks |
+//! | 5 | `scope`, using `ellipsis` | The dates, requests and verbs that cover several tasks |
 //! | 6 | `assembly`, using `schedule` and `title` | Tasks |
 //!
 //! Every lookahead is bounded, so time is linear in the length of the note. When a rule is unsure,
@@ -18,6 +18,7 @@ mod chunks;
 mod clause;
 mod conjunctions;
 mod defaults;
+mod ellipsis;
 mod fillers;
 mod grouping;
 mod lead_ins;

@@ -5,7 +5,8 @@ use super::conjunctions::skip_conjunction;
 use super::fillers::skip_filler;
 use super::lead_ins::parse_lead_in;
 use super::lists::{
-    LABEL_PHRASES, skip_destination, skip_destination_pronoun, skip_list_command, skip_opening_list,
+    Destination, LABEL_PHRASES, parse_destination, skip_destination_pronoun, skip_list_command,
+    skip_opening_list,
 };
 use super::priority::{parse_priority, parse_priority_correction};
 use super::requests::{Request, RequestForm, parse_request};
@@ -93,9 +94,13 @@ impl Scanner {
         if cursor.try_parse(skip_compound).is_some() || cursor.skip_phrase(&RETRACTIONS) {
             return Some(ChunkKind::Word);
         }
-        if cursor.try_parse(|cursor| self.skip_list(cursor)).is_some() {
+        if let Some(destination) = cursor.try_parse(|cursor| self.parse_list(cursor)) {
             (self.has_destination, self.awaits_subject) = (true, is_clause_start);
-            return Some(ChunkKind::Filler);
+            return Some(
+                destination
+                    .date
+                    .map_or(ChunkKind::Filler, ChunkKind::Schedule),
+            );
         }
         if let Some(request) = cursor.try_parse(|cursor| self.parse_request(cursor)) {
             return Some(ChunkKind::Request(request));
@@ -140,18 +145,19 @@ impl Scanner {
     }
 
     /// After "remind me to", a list is part of the task.
-    fn skip_list(&self, cursor: &mut Cursor) -> Option<()> {
+    fn parse_list(&self, cursor: &mut Cursor) -> Option<Destination> {
         if self.follows_infinitive {
             return None;
         }
-        cursor.try_parse(skip_destination).or_else(|| {
+        cursor.try_parse(parse_destination).or_else(|| {
             if !self.is_in_title {
-                skip_opening_list(cursor)
+                skip_opening_list(cursor)?;
             } else if self.has_destination {
-                skip_destination_pronoun(cursor)
+                skip_destination_pronoun(cursor)?;
             } else {
-                None
+                return None;
             }
+            Some(Destination::default())
         })
     }
 

@@ -1,15 +1,20 @@
-//! Carries an opening date or a request over to the later tasks that it covers.
+//! Carries an opening date, a request or a verb over to the later tasks that it covers.
+
+use std::ops::Range;
 
 use super::chunks::{Chunk, ChunkKind, Separator};
 use super::clause::Clause;
+use super::ellipsis::find_omitted_words;
 use super::schedule::Schedule;
 use crate::tasks::Reminder;
 
 /// The fields that a task takes from the ones before it.
-#[derive(Clone, Copy, Default)]
+#[derive(Default)]
 pub struct Inherited {
     pub schedule: Schedule,
     pub reminder: Option<Reminder>,
+    /// Indices of the chunks of an earlier task that open this one's title.
+    pub omitted_words: Option<Range<usize>>,
 }
 
 #[derive(Default)]
@@ -20,6 +25,8 @@ pub struct Scope {
     opening_schedule: Option<Schedule>,
     /// The last task that has a request of its own, while later tasks can still share it.
     request: Option<Clause>,
+    /// The last task that omits no words.
+    complete_task: Clause,
 }
 
 impl Scope {
@@ -32,12 +39,17 @@ impl Scope {
             self.heading = Inherited {
                 schedule: heading.schedule.unwrap_or_default(),
                 reminder: heading.reminder,
+                omitted_words: None,
             };
         }
         let mut inherited = Inherited {
             schedule: self.opening_schedule.unwrap_or(self.heading.schedule),
-            ..self.heading
+            reminder: self.heading.reminder,
+            omitted_words: find_omitted_words(chunks, &self.complete_task, task),
         };
+        if inherited.omitted_words.is_none() {
+            self.complete_task = task.clone();
+        }
         self.request = self
             .request
             .take()

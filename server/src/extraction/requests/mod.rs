@@ -21,7 +21,9 @@ phrase_set!(BARE_NOTIFY_VERBS = "remind|notify");
 phrase_set!(
     WAKE_PHRASES = "wake|awaken|waken|wakeup me|us up?, get me|us up, make me wake up, wake up me,
     be woken|awakened|woke up?, give me a wakeup call, give me a wake up call, a? wake up call,
-    a? wakeup call, set a|my|the? wake up time"
+    a? wakeup call, set a|my|the? wake up time,
+    set|schedule|create|add|make|book up? me? a|my? wake up call,
+    set|schedule|create|add|make|book up? me? a|my? wakeup call"
 );
 phrase_set!(
     BACK_REFERENCES =

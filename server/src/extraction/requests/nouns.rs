@@ -1,5 +1,6 @@
 //! Parses requests that are built on a noun: "set an alarm", "with a reminder".
 
+use crate::extraction::schedule::{Context, parse_mention};
 use crate::extraction::text::numbers::parse_cardinal;
 use crate::extraction::text::{Cursor, phrase_set};
 use crate::extraction::vocabulary::{ACTION_VERBS, DETERMINERS, PREPOSITIONS, is_at_phrase_end};
@@ -13,7 +14,8 @@ phrase_set!(
     place|get|have|need|want|like|do|enable|activate|establish|leave|keep|write|save|record|ring,
     sound|sent|sets|setting|book, turn|switch|change|reset on?, make sure that?, fix an,
     do|get|like|need|want set|create|make, configure|initiate|prepare|register|insert|include,
-    input|enter|provide|issue|plan|trigger|note|open|engage|select, text|email|message me"
+    input|enter|provide|issue|plan|trigger|note|open|engage|select, text|email|message me,
+    by setting|creating|adding|making"
 );
 phrase_set!(SET_PARTICLES = "me|us|myself? up|in|on? me|us|myself?");
 phrase_set!(
@@ -51,7 +53,7 @@ phrase_set!(
 );
 phrase_set!(
     NOUN_CLOSERS = "clock|notification|alert|reminder|list, for me|us|myself, to be? set up?,
-    be|is? set up?, to? be? made|created|added|scheduled, going, on|in my phone,
+    be|is? set up?, to? be? made|created|added|scheduled, going|ready, on|in my phone,
     to|that|which? will|should|must? go|goes off,
     to|that|which? will|should|must? ring|rings|sound|sounds"
 );
@@ -71,7 +73,12 @@ pub fn parse_set_command(cursor: &mut Cursor) -> Option<Reminder> {
         skip_noun(cursor);
         return Some(reminder);
     }
-    let mut modifiers = cursor
+    // The preposition of "set a 6 in the morning alarm" does not end the noun phrase.
+    let mut after_time = *cursor;
+    if DETERMINERS.contains(cursor.previous_word()) {
+        after_time.try_parse(|cursor| parse_mention(cursor, Context::default()));
+    }
+    let mut modifiers = after_time
         .iter_sentence(MAX_MODIFIER_COUNT + 1)
         .take_while(|word| can_modify_noun(*word));
     modifiers.find_map(|word| get_noun_reminder(word.word()).filter(|_| is_request_noun(word)))

@@ -5,7 +5,7 @@ use super::{Clock, MINUTES_PER_DAY, NOON};
 use crate::extraction::text::numbers::{parse_cardinal, parse_digits, starts_with_digit};
 use crate::extraction::text::{Cursor, phrase_set};
 
-phrase_set!(NOON_PHRASES = "12|twelve|12:00? o'clock|pm? noon, high|this noon, noonish");
+phrase_set!(NOON_PHRASES = "12|twelve|12:00? o'clock|pm? noon time?, high|this noon, noonish");
 phrase_set!(MIDNIGHT_PHRASES = "12|twelve|12:00? o'clock|am? midnight, mid night");
 phrase_set!(CURRENT_TIME = "the? current|same time, this same? time");
 phrase_set!(O_CLOCK = "o'clock, o '? clock");

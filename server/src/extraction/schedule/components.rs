@@ -3,7 +3,7 @@
 use super::calendar_dates::parse_whole_month;
 use super::clock_forms::Evidence;
 use super::dates::parse_day;
-use super::durations::parse_relative_time;
+use super::durations::{Duration, parse_duration, parse_relative_time};
 use super::recurrence::parse_recurrence;
 use super::times::{is_day_part_end, parse_day_part, parse_time};
 use super::{Context, DayPart, RANGE_WORDS, Schedule};
@@ -52,7 +52,7 @@ pub fn parse_component(
     with_preposition.or_else(|| parse_value(cursor, "", earlier, context))
 }
 
-/// Parses the end of "set an alarm for the morning" or "remind me at the end of the day".
+/// Parses the end of "set an alarm for the morning" or "remind me late afternoon".
 fn parse_requested_day_part(cursor: &mut Cursor, context: Context) -> Option<DayPart> {
     if !context.follows_request {
         return None;
@@ -60,7 +60,7 @@ fn parse_requested_day_part(cursor: &mut Cursor, context: Context) -> Option<Day
     if cursor.skip_phrase(&AT_END_OF_DAY) {
         return Some(DayPart::Evening);
     }
-    cursor.expect_phrase(&FOR_THE)?;
+    cursor.skip_phrase(&FOR_THE);
     parse_day_part(cursor, true).filter(|_| is_day_part_end(*cursor))
 }
 
@@ -76,7 +76,10 @@ fn parse_value(
     }
     let expects_duration = matches!(preposition, "in" | "within" | "after")
         || matches!(preposition, "for" | "to" | "") && context.follows_request && earlier.is_none()
-        || preposition == "for" && context.has_alarm_request && earlier.is_none();
+        || preposition == "for"
+            && context.has_alarm_request
+            && earlier.is_none()
+            && is_at_timer_duration(*cursor);
     cursor
         .try_parse(|cursor| parse_recurrence(cursor, context))
         .or_else(|| {
@@ -137,6 +140,11 @@ fn parse_day_or_range(
         _ => true,
     };
     is_due_date.then_some(schedule)
+}
+
+/// True at "20 minutes". The "5 days" of "alarm at 6 for 5 days" is recurrence.
+fn is_at_timer_duration(cursor: Cursor) -> bool {
+    !matches!(cursor.peek(parse_duration), Some(Duration::Calendar { .. }))
 }
 
 /// True after "book a call with Jo for", where a number is an hour, unlike after "a table for".

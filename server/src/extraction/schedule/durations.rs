@@ -30,8 +30,13 @@ pub enum Duration {
 /// Parses a duration from now. Without `is_expected`, as after "in", it must end in "from now".
 pub fn parse_relative_time(cursor: &mut Cursor, is_expected: bool) -> Option<Schedule> {
     let has_article = cursor.word() == "the";
+    let is_period = has_article && cursor.previous_word() == "for";
     cursor.skip_phrase(&APPROXIMATIONS);
     let duration = parse_duration(cursor).filter(|_| is_expected || !has_article)?;
+    // "for the next 3 days" is recurrence, and does not mean "in 3 days".
+    if is_period && matches!(duration, Duration::Calendar { .. }) {
+        return None;
+    }
     if let Duration::Calendar { months: 0, days } = duration
         && let Some(schedule) = cursor.try_parse(|cursor| parse_offset_day(cursor, days))
     {

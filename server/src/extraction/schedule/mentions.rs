@@ -3,12 +3,13 @@
 use std::ops::Range;
 
 use super::alternatives::{parse_alternatives, skip_repetition_marker};
-use super::certainty::{Certainty, judge_certainty};
+use super::certainty::{Certainty, is_possessive, judge_certainty};
 use super::components::parse_component;
 use super::openers::can_open_schedule;
 use super::recurrence::is_recurrence_word;
 use super::{Day, Schedule};
 use crate::extraction::text::{Cursor, phrase_set};
+use crate::extraction::vocabulary::PREPOSITIONS;
 
 /// Bounds the work for a note that repeats one date.
 const MAX_COMPONENT_COUNT: usize = 8;
@@ -49,6 +50,10 @@ pub fn parse_mention(cursor: &mut Cursor, context: Context) -> Option<Mention> {
     let start = *cursor;
     let (mut schedule, mut kept_tokens) = parse_components(cursor, context)?;
     let certainty = judge_certainty(start, *cursor, &schedule, context)?;
+    // The title of "snacks for Friday's game" needs the preposition.
+    if !context.is_clause_start && is_possessive(*cursor) && start.is_at(&PREPOSITIONS) {
+        kept_tokens = 0..kept_tokens.end.max(1);
+    }
     // The time is read as local, so the title keeps it with its zone.
     if schedule.clock.is_some() && cursor.skip_phrase(&TIME_ZONES) {
         kept_tokens = 0..start.slice_to(*cursor).len();

@@ -91,9 +91,7 @@ fn resolve_minutes(schedule: Schedule, hints: HourHints, now: i32) -> Option<i32
     };
     Some(match clock {
         Clock::Current => now,
-        Clock::Exact(minutes)
-            if schedule.day_part == Some(DayPart::Night) && minutes < EARLY_MORNING_START =>
-        {
+        Clock::Exact(minutes) if schedule.day_part == Some(DayPart::Night) && minutes < NOON => {
             minutes + MINUTES_PER_DAY
         }
         Clock::Exact(minutes) => minutes,

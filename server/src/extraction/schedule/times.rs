@@ -4,7 +4,7 @@ use super::clock_forms::{ClockForm, Evidence, parse_clock_form, parse_hour_then_
 use super::dates::parse_day;
 use super::{Clock, DayPart, NOON, RANGE_WORDS};
 use crate::extraction::text::{Cursor, phrase_set};
-use crate::extraction::vocabulary::{EVENT_NOUNS, is_at_phrase_end};
+use crate::extraction::vocabulary::{DETERMINERS, EVENT_NOUNS, is_at_event_name, is_at_phrase_end};
 
 /// The most words in "Old Kent Road".
 const MAX_STREET_NAME_LENGTH: usize = 3;
@@ -49,6 +49,7 @@ pub fn parse_time(cursor: &mut Cursor, required: Evidence, is_announced: bool) -
         Evidence::Conclusive => true,
         Evidence::Colon if required < Evidence::Colon => true,
         Evidence::Colon => is_round(form.clock) && !REFERENCE_WORDS.contains(previous_word),
+        _ if DETERMINERS.contains(previous_word) && is_at_day_part_of_event(end) => true,
         // "6 sharp", "6 in the morning"
         _ if has_suffix || has_day_part => required < Evidence::Colon || end.word() == "in",
         Evidence::HourAndMinute if is_dated_or_named(previous_word, form.clock, end) => true,
@@ -93,6 +94,13 @@ fn is_dated_or_named(previous_word: &str, clock: Clock, end: Cursor) -> bool {
         "the" | "my" | "a" if end.is_at(&TIMED_NOUNS) => true,
         _ => is_round(clock) && is_before_day(end),
     }
+}
+
+/// True after the number of "my 8 in the morning meeting".
+fn is_at_day_part_of_event(mut cursor: Cursor) -> bool {
+    matches!(cursor.word(), "in" | "at")
+        && parse_day_part(&mut cursor, true).is_some()
+        && (is_at_event_name(cursor) || cursor.is_at(&TIMED_NOUNS))
 }
 
 fn is_before_unit(cursor: Cursor) -> bool {

@@ -192,3 +192,30 @@ fn a_time_can_directly_follow_a_day_of_the_month() {
         ("swim on 3/15 eight in the morning", "2027-03-15 08:00"),
     ]);
 }
+
+#[test]
+fn a_period_of_days_starts_at_its_next_occurrence() {
+    assert_due(&[
+        ("alarm at 7am for 5 days", "2027-01-11 07:00"),
+        ("alarm at 7am for the next 3 days", "2027-01-11 07:00"),
+        (
+            "set an alarm for the next 2 weeks at 7am",
+            "2027-01-11 07:00",
+        ),
+    ]);
+}
+
+#[test]
+fn a_morning_time_with_tonight_is_on_the_next_day() {
+    assert_due(&[("set an alarm tonight for 7am", "2027-01-11 07:00")]);
+}
+
+#[test]
+fn a_possessive_day_dates_only_a_task_that_happens_at_its_event() {
+    assert_due(&[
+        ("bring snacks to Friday's game", "2027-01-15"),
+        ("plan Friday's game", ""),
+        ("bring Friday's notes to the meeting", ""),
+        ("put the budget on Friday's agenda", ""),
+    ]);
+}

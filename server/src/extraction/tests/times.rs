@@ -220,3 +220,8 @@ fn a_small_number_before_an_alarm_is_its_time_and_not_a_count() {
 fn a_meal_does_not_make_a_late_morning_hour_pm() {
     assert_due(&[("buy rice for dinner tomorrow at 11", "2027-01-11 11:00")]);
 }
+
+#[test]
+fn a_day_part_directly_after_a_request_needs_no_preposition() {
+    assert_due(&[("remind me mid afternoon tomorrow", "2027-01-11 14:00")]);
+}

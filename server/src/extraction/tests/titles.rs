@@ -121,3 +121,34 @@ fn a_title_keeps_the_verb_of_a_journey() {
 fn a_corrected_name_keeps_the_last_value() {
     assert_titles("call Tom, I mean Tim, tomorrow", &["Call Tim"]);
 }
+
+#[test]
+fn a_title_keeps_the_preposition_before_a_possessive_date() {
+    assert_titles("snacks for Friday's picnic", &["Snacks for picnic"]);
+}
+
+#[test]
+fn a_task_with_no_verb_takes_the_verb_of_a_parallel_task() {
+    assert_titles(
+        "call Jo at 3, Tom at 4 and the vet at 5",
+        &["Call Jo", "Call Tom", "Call the vet"],
+    );
+    assert_titles(
+        "lunch with Jo on Monday and Tom on Tuesday",
+        &["Lunch with Jo", "Lunch with Tom"],
+    );
+}
+
+#[test]
+fn an_event_does_not_take_the_verb_of_the_task_before_it() {
+    assert_titles("call Jo at 3 and the party at 8", &["Call Jo", "The party"]);
+    assert_titles("call Jo at 3 and Pilates at 6", &["Call Jo", "Pilates"]);
+}
+
+#[test]
+fn a_title_loses_the_whole_request() {
+    assert_titles("set a wake up call for 6", &["Alarm"]);
+    assert_titles("set a 6 in the morning alarm", &["Alarm"]);
+    assert_titles("get an alarm ready for 4pm", &["Alarm"]);
+    assert_titles("on my list, I need ironing added", &["Ironing"]);
+}

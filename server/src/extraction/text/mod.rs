@@ -5,6 +5,7 @@ pub mod language;
 mod list_markers;
 pub mod numbers;
 mod phrase_set;
+mod shorthand;
 mod spelling;
 mod tokens;
 mod words;

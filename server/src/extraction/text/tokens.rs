@@ -4,6 +4,7 @@ use std::borrow::Cow;
 
 use super::list_markers::{replace_inline_numbering, strip_bullet};
 use super::phrase_set;
+use super::shorthand::expand_shorthand;
 use super::spelling::{HYPHENS, normalize_word};
 use super::words::{measure_word, starts_with_capitalized_word};
 use crate::extraction::vocabulary::can_open_sentence;
@@ -82,6 +83,7 @@ pub fn tokenize(text: &str) -> Vec<Token<'_>> {
             );
         }
     }
+    expand_shorthand(&mut tokens);
     let content = text.trim_start_matches(is_space);
     let starts_with_item = content.starts_with("1. ") || content.starts_with("1)");
     replace_inline_numbering(tokens, starts_with_item)

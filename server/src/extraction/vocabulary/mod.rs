@@ -44,6 +44,11 @@ pub fn is_at_name(cursor: Cursor) -> bool {
     cursor.is_capitalized() && !can_open_sentence(cursor.word())
 }
 
+/// True at "meeting" and "staff meeting".
+pub fn is_at_event_name(cursor: Cursor) -> bool {
+    cursor.is_at(&EVENT_NOUNS) || cursor.step_forward().is_at(&EVENT_NOUNS)
+}
+
 /// Whether the words before `cursor` stand alone, as "at 5" does in "at 5 to call Jo", or modify a
 /// noun, as in "at 5 Elm Street".
 pub fn is_at_phrase_end(cursor: Cursor) -> bool {
