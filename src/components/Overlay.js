@@ -3,6 +3,7 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DEFAULT_MAX_FONT_SCALE, MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useTheme } from '../context/ThemeContext';
 import { MOTION_DURATION_MS } from '../theme/metrics';
 
@@ -74,7 +75,7 @@ export function Overlay({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <MaxFontScaleContext value={DEFAULT_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -21,21 +21,23 @@ export function Row({
   const content = (
     <>
       <Icon icon={icon} color={iconColor} size={22} />
-      <View style={styles.labels}>
-        <Text variant="row" color={labelColor} style={styles.label}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="detail" color="textMuted">
-            {detail}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant="row" color={labelColor} style={styles.label}>
+            {label}
+          </Text>
+          {detail ? (
+            <Text variant="detail" color="textMuted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="bodyStrong" color={valueColor}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {accessory}
       {hasChevron && <Icon icon={ChevronRight} color="control" size={18} />}
     </>
@@ -61,7 +63,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  // A value that does not fit beside the label moves below it.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   labels: { flexGrow: 1, flexShrink: 1 },
   label: { fontWeight: '500' },
-  value: { maxWidth: '55%' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
+import { DEFAULT_MAX_FONT_SCALE } from '../context/MaxFontScaleContext';
 import { useTheme } from '../context/ThemeContext';
 import { typography } from '../theme/typography';
 
@@ -7,7 +8,7 @@ export function TextInput({ variant = 'body', color = 'text', style, ...props })
   const { colors, isDark } = useTheme();
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useToday } from '../../hooks/useClock';
 import { selectHasLoaded, selectIsOnline } from '../../store/sync';
 import { AllDayEvents } from './AllDayEvents';
@@ -16,6 +17,9 @@ import { Timeline } from './Timeline';
 import { useDayPlan } from './useDayPlan';
 import { useDraftActions } from './useDraftActions';
 import { useSelectedDate } from './useSelectedDate';
+
+/** The controls do not scroll, so larger text would leave no room for the timeline between them. */
+const CONTROLS_MAX_FONT_SCALE = 1.3;
 
 export function PlanScreen({ route }) {
   const today = useToday();
@@ -43,16 +47,20 @@ export function PlanScreen({ route }) {
 
   return (
     <Screen header={header} isScrollable={false} toastOffset={footerHeight}>
-      <PlanToolbar dayPlan={dayPlan} actions={actions} />
-      {actions.error?.code !== 'calendar' && <CalendarNotice calendar={dayPlan.calendar} />}
-      <AllDayEvents events={dayPlan.events} />
+      <MaxFontScaleContext value={CONTROLS_MAX_FONT_SCALE}>
+        <PlanToolbar dayPlan={dayPlan} actions={actions} />
+        {actions.error?.code !== 'calendar' && <CalendarNotice calendar={dayPlan.calendar} />}
+        <AllDayEvents events={dayPlan.events} />
+      </MaxFontScaleContext>
       <Timeline dayPlan={dayPlan} onOpenBlock={openBlock} />
-      <PlanFooter
-        dayPlan={dayPlan}
-        actions={actions}
-        onSelectDate={setDate}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      />
+      <MaxFontScaleContext value={CONTROLS_MAX_FONT_SCALE}>
+        <PlanFooter
+          dayPlan={dayPlan}
+          actions={actions}
+          onSelectDate={setDate}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        />
+      </MaxFontScaleContext>
       {blockSheet.block && (
         <BlockSheet
           key={blockSheet.openCount}
