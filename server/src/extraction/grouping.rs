@@ -10,11 +10,17 @@ use crate::tasks::Reminder;
 
 /// The most chunks in a heading such as "Things for the trip:".
 const MAX_HEADING_LENGTH: usize = 8;
+/// The most words in a clause such as "later this week".
+const MAX_VAGUE_TIME_LENGTH: usize = 3;
 
 phrase_set!(pub WAKING_PHRASES = "wake|get|be up, wake|wakeup|awake|waking");
 phrase_set!(BACK_REFERENCES = "it|it's|they|they're|he|he's|she|she's|because");
 phrase_set!(
     COMMAND_WORDS = "add|set|save|note|schedule|create|put|it|this|that|an|event|entry|in|down"
+);
+phrase_set!(
+    /// Times that are too vague to set a date.
+    VAGUE_TIMES = "this|next week|month|year|spring|summer|autumn|fall|winter, soon|later|someday, some|one day"
 );
 phrase_set!(SLEEPING_PHRASES = "take|have? a? quick? nap, go to? sleep|bed");
 phrase_set!(
@@ -153,10 +159,14 @@ fn is_context_for(chunks: &[Chunk], clause: &Clause, next: &Clause) -> bool {
     let is_adverbial = clause
         .get_first_word(chunks)
         .is_some_and(|word| word.start.is_at(&PREPOSITIONS) || word.start.is_at(&SUBORDINATORS));
+    let is_vague_time = clause.word_count <= MAX_VAGUE_TIME_LENGTH
+        && clause
+            .get_first_word(chunks)
+            .is_some_and(|word| word.start.is_at(&VAGUE_TIMES));
     // A dated event is a task of its own before "so I need to".
     let are_both_tasks = clause.schedule.is_some() && next.lead_in.is_some() && next.has_words();
     let is_reason = opens_with(chunks, next, &["so"]) && !clause.starts_with_verb(chunks);
-    is_adverbial || is_reason && !are_both_tasks
+    is_adverbial || is_vague_time || is_reason && !are_both_tasks
 }
 
 /// True for the unknown words before a request: "Robot, set an alarm".

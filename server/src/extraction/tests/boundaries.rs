@@ -188,3 +188,23 @@ fn a_second_opening_date_in_unpunctuated_speech_covers_the_task_after_it() {
         &["2027-01-11", "2027-01-11", "2027-01-15"],
     );
 }
+
+#[test]
+fn a_vague_time_before_a_task_is_no_task_of_its_own() {
+    for (text, expected_title) in [
+        (
+            "ok so this week I've got to renew the permit",
+            "Renew the permit this week",
+        ),
+        (
+            "this summer I want to paint the fence",
+            "Paint the fence this summer",
+        ),
+        (
+            "one day I need to sort the photos",
+            "Sort the photos one day",
+        ),
+    ] {
+        assert_titles(text, &[expected_title]);
+    }
+}
