@@ -61,6 +61,8 @@ export async function startDevelopmentPreview(backend, port) {
 
 /** Serves a fresh production build on a free port. */
 export async function startProductionPreview(backend) {
+  // Vite selects React's build by NODE_ENV, which an earlier use of Vite leaves at 'development'.
+  process.env.NODE_ENV = 'production';
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'voice-do-preview-'));
   const config = createServingConfig('production', backend, 0);
   config.build.outDir = outputDirectory;
