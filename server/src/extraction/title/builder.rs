@@ -7,7 +7,7 @@ use crate::extraction::vocabulary::is_verb;
 
 phrase_set!(
     ADVERBIAL_OPENERS = "every|each|everyday|daily|weekly|monthly|nightly|at|in|on|when|once|if,
-    after|before|during|this|next"
+    after|before|during|this|next|soon|later|someday"
 );
 
 phrase_set!(
@@ -126,9 +126,11 @@ impl<'a> TitleBuilder<'a> {
     }
 
     pub fn starts_with_adverbial(&self) -> bool {
-        self.tokens
-            .first()
-            .is_some_and(|(token, _)| ADVERBIAL_OPENERS.contains(&token.word))
+        let mut words = self.tokens.iter().map(|(token, _)| &*token.word);
+        match words.next() {
+            Some("one" | "some") => words.next() == Some("day"),
+            first_word => first_word.is_some_and(|word| ADVERBIAL_OPENERS.contains(word)),
+        }
     }
 
     /// Turns "every day to take my pills" into "take my pills every day".
